@@ -1,0 +1,3 @@
+export const FORMATIONS = ['shiftLeft', 'standard', 'shiftRight'] as const;
+
+export type Formation = (typeof FORMATIONS)[number];

@@ -1,0 +1,2 @@
+export * from './formations';
+export * from './lineupSchema';

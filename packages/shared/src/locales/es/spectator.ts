@@ -1,0 +1,4 @@
+import type { Translation } from '../../i18n';
+import type { spectator as english } from '../en/spectator';
+
+export const spectator: Translation<typeof english> = {};

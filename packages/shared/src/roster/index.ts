@@ -1,0 +1,4 @@
+export * from './names';
+export * from './player';
+export * from './positions';
+export * from './ratings';

@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import { DEFAULT_GAME_RULES, gameRulesSchema } from '../game';
+import { pitchLimitsSchema } from '../pitching';
+import { idSchema, instantSchema, nameSchema } from '../schema';
+import { DEFAULT_UNIFORM, uniformSchema } from '../uniform';
+
+export const teamSchema = z.object({
+    id: idSchema,
+    name: nameSchema,
+    createdAt: instantSchema,
+    uniform: uniformSchema,
+    /** Copied into each new game. */
+    rules: gameRulesSchema,
+    /** Absent until the team picks an age group. */
+    pitchLimits: pitchLimitsSchema.optional(),
+});
+
+export type Team = z.infer<typeof teamSchema>;
+
+export function createTeam(fields: Pick<Team, 'id' | 'name' | 'createdAt'> & Partial<Team>): Team {
+    return { uniform: DEFAULT_UNIFORM, rules: DEFAULT_GAME_RULES, ...fields };
+}

@@ -1,0 +1,3 @@
+export * from './tokenColors';
+export * from './uniform';
+export * from './uniformSchema';
