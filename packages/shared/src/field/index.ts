@@ -1,0 +1,3 @@
+export * from './ballpark';
+export * from './fielders';
+export * from './geometry';
