@@ -1,3 +1,4 @@
 export * from './ballpark';
+export * from './coverage';
 export * from './fielders';
 export * from './geometry';

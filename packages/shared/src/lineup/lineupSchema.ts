@@ -1,16 +1,36 @@
 import * as z from 'zod';
-import { POSITIONS } from '../roster';
+import { MAX_JERSEY_NUMBER, POSITIONS } from '../roster';
 import { idSchema, instantSchema, nameSchema } from '../schema';
 import { FORMATIONS } from './formations';
+import { ORDER_MODES } from './lineup';
+
+const LARGEST_ROSTER = MAX_JERSEY_NUMBER + 1;
+
+const positionSchema = z.enum(POSITIONS);
+/** A place in the batting order; 0 leads off. */
+const spotSchema = z.int().min(0).max(LARGEST_ROSTER);
+
+export const slotsSchema = z.partialRecord(positionSchema, idSchema);
 
 export const lineupSchema = z.object({
     id: idSchema,
     teamId: idSchema,
     name: nameSchema,
+    /** True until the coach saves it under a name. A draft is stored like any other lineup. */
+    draft: z.boolean(),
     formation: z.enum(FORMATIONS),
-    slots: z.partialRecord(z.enum(POSITIONS), idSchema),
-    battingOrder: z.array(idSchema).max(100),
+    slots: slotsSchema,
+    battingOrder: z.array(idSchema).max(LARGEST_ROSTER),
+    orderMode: z.enum(ORDER_MODES),
+    dhBatsForPitcher: z.boolean(),
+    lockedPositions: z.array(positionSchema).max(POSITIONS.length),
+    lockedSpots: z.array(z.object({ playerId: idSchema, spot: spotSchema })).max(LARGEST_ROSTER),
+    /** Where players taken off the field used to bat, kept for those who replace them. */
+    vacatedSpots: z.array(z.object({ position: positionSchema, spot: spotSchema })).max(POSITIONS.length),
+    absent: z.array(idSchema).max(LARGEST_ROSTER),
+    /** When it was last edited or opened. */
     updatedAt: instantSchema,
 });
 
 export type Lineup = z.infer<typeof lineupSchema>;
+export type Slots = z.infer<typeof slotsSchema>;
