@@ -1,1 +1,45 @@
-export * from './gameSchema';
+export { currentBatter, dueUp, spotById, spotOf } from './fold/battingOrder';
+export { type Fold, foldGame, situationBefore } from './fold/foldGame';
+export { type PitchCount, pitchCountOf } from './fold/pitchCounts';
+export {
+    currentPitcher,
+    fieldingSide,
+    type Half,
+    isBeforeFirstPitch,
+    isBetweenHalves,
+    type Runner,
+    runnerOn,
+    type SideState,
+    type Situation,
+    type Spot,
+} from './fold/situation';
+export type { Misfit, Run, Step } from './fold/step';
+export * from './game';
+export * from './model/events';
+export * from './model/journal';
+export * from './model/rules';
+export * from './model/setup';
+export * from './reports/boxScore';
+export { type BattingLine, type PitchingLine, sumBatting, sumPitching } from './reports/lines';
+export { type LineCell, type LineScore, lineScore, type LineScoreRow, type SideLine } from './reports/lineScore';
+export * from './reports/playingTime';
+export * from './reports/playLog';
+export * from './reports/summary';
+export * from './reports/workload';
+export * from './scoring/catchUp';
+export { asEvent } from './scoring/defaultPlays';
+export * from './scoring/keys';
+export { type NextStep, nextSteps } from './scoring/nextSteps';
+export { newOpponent } from './scoring/opponent';
+export * from './scoring/people';
+export * from './scoring/playPanel';
+export type { KeyPress, Refusal } from './scoring/runKeys';
+export type { MarkId } from './scoring/runnerMarks';
+export * from './scoring/runnerMenu';
+export type { VariantId } from './scoring/variants';
+export * from './stored/gameSchema';
+export { journalEntrySchema } from './stored/journalSchema';
+export { gameRulesSchema, gameSetupSchema } from './stored/setupSchema';
+export * from './words/describeStep';
+export * from './words/mapNames';
+export * from './words/playerNames';

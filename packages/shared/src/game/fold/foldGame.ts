@@ -1,0 +1,85 @@
+import type { GameState, JournalEntry, Scoresheet } from '../model/journal';
+import type { GameSetup } from '../model/setup';
+import { applyEvent } from './applyEvent';
+import { EMPTY_HISTORY, type EventLink, extendHistory, type History } from './history';
+import { remembered } from './remembered';
+import { openingSituation, type Situation } from './situation';
+import type { Step } from './step';
+
+export interface Fold {
+    state: GameState;
+    now: Situation;
+    /** The effective events, oldest first. A step keeps its identity until it, or one before it, is corrected. */
+    steps: readonly Step[];
+    canUndo: boolean;
+    canRedo: boolean;
+    resumptions: History['resumptions'];
+}
+
+/** What is known of one game, so that a tap folds only the entry that it added. */
+interface Memory {
+    opening: Situation;
+    folds: WeakMap<readonly JournalEntry[], Fold>;
+    steps: WeakMap<EventLink, { step: Step; index: number }>;
+    latest: { journal: readonly JournalEntry[]; history: History; steps: readonly Step[] };
+}
+
+const memoryOf = remembered((setup: GameSetup): Memory => ({
+    opening: openingSituation(setup),
+    folds: new WeakMap(),
+    steps: new WeakMap(),
+    latest: { journal: [], history: EMPTY_HISTORY, steps: [] },
+}));
+
+function historyOf({ latest }: Memory, journal: readonly JournalEntry[]): History {
+    const continues = latest.journal.every((entry, index) => entry === journal[index]);
+    return continues
+        ? journal.slice(latest.journal.length).reduce(extendHistory, latest.history)
+        : journal.reduce(extendHistory, EMPTY_HISTORY);
+}
+
+function stepsOf(memory: Memory, last: EventLink | undefined): Step[] {
+    const pending: EventLink[] = [];
+    let kept = 0;
+    for (let link = last; link && kept === 0; link = link.previous) {
+        const known = memory.steps.get(link);
+        if (known && memory.latest.steps[known.index] === known.step) kept = known.index + 1;
+        else pending.push(link);
+    }
+    const steps = memory.latest.steps.slice(0, kept);
+    for (const link of pending.reverse()) {
+        const step = memory.steps.get(link)?.step ?? applyEvent(steps.at(-1)?.after ?? memory.opening, link.id, link.event);
+        memory.steps.set(link, { step, index: steps.length });
+        steps.push(step);
+    }
+    return steps;
+}
+
+/** Remembered by the identity of `setup`, `journal` and its entries, none of which may be changed in place. */
+export function foldGame({ setup, journal }: Scoresheet): Fold {
+    const memory = memoryOf(setup);
+    const known = memory.folds.get(journal);
+    if (known) return known;
+
+    const history = historyOf(memory, journal);
+    const steps = stepsOf(memory, history.last);
+    const { state, undo, redo, resumptions } = history;
+    const now = steps.at(-1)?.after ?? memory.opening;
+    const fold = { state, now, steps, canUndo: undo !== undefined, canRedo: redo !== undefined, resumptions };
+    memory.latest = { journal, history, steps };
+    memory.folds.set(journal, fold);
+    return fold;
+}
+
+/** Makes a view of a game that is worked out once for each journal, and so is safe to use as a selector. */
+export function perFold<View extends object>(derive: (fold: Fold) => View): (game: Scoresheet) => View {
+    const viewOf = remembered(derive);
+    return (game) => viewOf(foldGame(game));
+}
+
+/** The situation that an event inserted before this step would meet. With no step, the present one. */
+export function situationBefore(game: Scoresheet, stepId: number | undefined): Situation {
+    const { steps, now } = foldGame(game);
+    const index = steps.findIndex((step) => step.id === stepId);
+    return index < 0 ? now : (steps[index - 1]?.after ?? memoryOf(game.setup).opening);
+}
