@@ -6,6 +6,8 @@ import { MAX_RATING, STARTING_RATINGS } from './ratings';
 export const BATTING_SIDES = ['L', 'R', 'S'] as const;
 export const THROWING_ARMS = ['L', 'R'] as const;
 export const MAX_JERSEY_NUMBER = 99;
+/** One for each jersey number. */
+export const MAX_ROSTER_SIZE = MAX_JERSEY_NUMBER + 1;
 
 const ratingSchema = z.int().min(0).max(MAX_RATING);
 

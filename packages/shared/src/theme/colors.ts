@@ -16,6 +16,8 @@ export const brand = {
     grass: '#3B8A4B',
     dirt: '#CB9562',
     surround: '#17452B',
+    /** Shows a white token on a white card, and a black one on a dark card. */
+    tokenEdge: 'rgba(127, 140, 157, 0.55)',
     white: '#FFFFFF',
     black: '#000000',
 } as const;

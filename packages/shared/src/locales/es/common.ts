@@ -1,4 +1,64 @@
 import type { Translation } from '../../i18n';
 import type { common as english } from '../en/common';
 
-export const common: Translation<typeof english> = {};
+export const common: Translation<typeof english> = {
+    appName: 'Rosinbook',
+    tabs: {
+        lineup: 'Alineación',
+        games: 'Juegos',
+        stats: 'Números',
+        schedule: 'Agenda',
+        team: 'Equipo',
+    },
+    back: 'Atrás',
+    close: 'Cerrar',
+    cancel: 'Cancelar',
+    ok: 'Entendido',
+    done: 'Listo',
+    save: 'Guardar',
+    edit: 'Editar',
+    rename: 'Cambiar nombre',
+    duplicate: 'Duplicar',
+    delete: 'Eliminar',
+    share: 'Compartir',
+    undo: 'Deshacer',
+    redo: 'Rehacer',
+    retry: 'Reintentar',
+    name: 'Nombre',
+    loading: 'Cargando',
+    moreOptions: 'Más opciones',
+    optionsFor: 'Opciones de {{name}}',
+    copyOf: 'Copia de {{name}}',
+    deleted: 'Se eliminó: {{name}}',
+    increase: 'Aumentar: {{name}}',
+    decrease: 'Reducir: {{name}}',
+    discardTitle: '¿Descartar los cambios?',
+    discardMessage: 'Lo que escribiste aquí no se ha guardado.',
+    discard: 'Descartar',
+    keepEditing: 'Seguir editando',
+    errors: {
+        invalid: 'Revisa este dato.',
+        nameRequired: 'Escribe un nombre.',
+        nameTooLong: 'Usa 60 caracteres o menos.',
+        noteTooLong: 'Usa 1000 caracteres o menos.',
+        numberRange: 'Escribe un número del 0 al 99.',
+        numberTaken: 'Otro jugador ya lleva este número.',
+    },
+    otherTab: {
+        title: 'Abierto en otra pestaña',
+        message: 'Rosinbook funciona en una sola pestaña a la vez para que nada se sobrescriba.',
+        action: 'Usar aquí',
+    },
+    launchFailed: {
+        title: 'No se abrió el almacenamiento',
+        message: 'Tus datos siguen intactos. Libera espacio en el dispositivo e inténtalo de nuevo.',
+    },
+    crash: {
+        title: 'Esta pantalla dejó de funcionar',
+        message: 'Tus equipos y todas las jugadas anotadas están a salvo.',
+    },
+    missing: {
+        title: 'Aquí no hay nada',
+        message: 'Se eliminó o el enlace no es correcto.',
+    },
+};

@@ -1,4 +1,64 @@
 import type { Translation } from '../../i18n';
 import type { common as english } from '../en/common';
 
-export const common: Translation<typeof english> = {};
+export const common: Translation<typeof english> = {
+    appName: 'Rosinbook',
+    tabs: {
+        lineup: 'オーダー',
+        games: '試合',
+        stats: '成績',
+        schedule: '予定',
+        team: 'チーム',
+    },
+    back: '戻る',
+    close: '閉じる',
+    cancel: 'キャンセル',
+    ok: 'OK',
+    done: '完了',
+    save: '保存',
+    edit: '編集',
+    rename: '名前を変更',
+    duplicate: '複製',
+    delete: '削除',
+    share: '共有',
+    undo: '元に戻す',
+    redo: 'やり直す',
+    retry: '再試行',
+    name: '名前',
+    loading: '読み込み中',
+    moreOptions: 'その他の操作',
+    optionsFor: '{{name}}の操作',
+    copyOf: '{{name}}のコピー',
+    deleted: '{{name}}を削除しました',
+    increase: '{{name}}を増やす',
+    decrease: '{{name}}を減らす',
+    discardTitle: '変更を破棄しますか？',
+    discardMessage: '入力した内容はまだ保存されていません。',
+    discard: '破棄',
+    keepEditing: '編集を続ける',
+    errors: {
+        invalid: '入力内容を確認してください。',
+        nameRequired: '名前を入力してください。',
+        nameTooLong: '60文字以内で入力してください。',
+        noteTooLong: '1,000文字以内で入力してください。',
+        numberRange: '0〜99の番号を入力してください。',
+        numberTaken: 'この背番号はほかの選手が使っています。',
+    },
+    otherTab: {
+        title: '別のタブで開いています',
+        message: '記録の上書きを防ぐため、同時に使えるタブは1つだけです。',
+        action: 'このタブで使う',
+    },
+    launchFailed: {
+        title: 'ストレージを開けません',
+        message: 'データはそのままです。端末の空き容量を確保して、もう一度お試しください。',
+    },
+    crash: {
+        title: 'この画面で問題が起きました',
+        message: 'チームと記録したプレーはすべて残っています。',
+    },
+    missing: {
+        title: '見つかりません',
+        message: '削除されたか、リンクが正しくありません。',
+    },
+};

@@ -1,4 +1,64 @@
 import type { Translation } from '../../i18n';
 import type { common as english } from '../en/common';
 
-export const common: Translation<typeof english> = {};
+export const common: Translation<typeof english> = {
+    appName: 'Rosinbook',
+    tabs: {
+        lineup: '라인업',
+        games: '경기',
+        stats: '기록',
+        schedule: '일정',
+        team: '팀',
+    },
+    back: '뒤로',
+    close: '닫기',
+    cancel: '취소',
+    ok: '확인',
+    done: '완료',
+    save: '저장',
+    edit: '수정',
+    rename: '이름 바꾸기',
+    duplicate: '복제',
+    delete: '삭제',
+    share: '공유',
+    undo: '되돌리기',
+    redo: '다시 실행',
+    retry: '다시 시도',
+    name: '이름',
+    loading: '불러오는 중',
+    moreOptions: '옵션 더 보기',
+    optionsFor: '{{name}} 옵션',
+    copyOf: '{{name}} 사본',
+    deleted: '{{name}} 삭제됨',
+    increase: '{{name}} 늘리기',
+    decrease: '{{name}} 줄이기',
+    discardTitle: '변경 내용을 버릴까요?',
+    discardMessage: '입력한 내용이 아직 저장되지 않았습니다.',
+    discard: '버리기',
+    keepEditing: '계속 수정',
+    errors: {
+        invalid: '입력 내용을 확인하세요.',
+        nameRequired: '이름을 입력하세요.',
+        nameTooLong: '60자 이내로 입력하세요.',
+        noteTooLong: '1,000자 이내로 입력하세요.',
+        numberRange: '0부터 99까지의 번호를 입력하세요.',
+        numberTaken: '다른 선수가 이미 쓰는 번호입니다.',
+    },
+    otherTab: {
+        title: '다른 탭에서 열려 있습니다',
+        message: '기록을 덮어쓰지 않도록 한 번에 한 탭에서만 사용할 수 있습니다.',
+        action: '여기에서 사용',
+    },
+    launchFailed: {
+        title: '저장 공간을 열 수 없습니다',
+        message: '데이터는 그대로 있습니다. 기기의 공간을 확보한 뒤 다시 시도하세요.',
+    },
+    crash: {
+        title: '화면에 문제가 생겼습니다',
+        message: '팀과 지금까지 기록한 플레이는 모두 안전합니다.',
+    },
+    missing: {
+        title: '찾을 수 없습니다',
+        message: '삭제되었거나 잘못된 링크입니다.',
+    },
+};

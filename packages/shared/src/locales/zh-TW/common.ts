@@ -1,4 +1,64 @@
 import type { Translation } from '../../i18n';
 import type { common as english } from '../en/common';
 
-export const common: Translation<typeof english> = {};
+export const common: Translation<typeof english> = {
+    appName: 'Rosinbook',
+    tabs: {
+        lineup: '陣容',
+        games: '比賽',
+        stats: '數據',
+        schedule: '行程',
+        team: '球隊',
+    },
+    back: '返回',
+    close: '關閉',
+    cancel: '取消',
+    ok: '確定',
+    done: '完成',
+    save: '儲存',
+    edit: '編輯',
+    rename: '重新命名',
+    duplicate: '建立副本',
+    delete: '刪除',
+    share: '分享',
+    undo: '復原',
+    redo: '重做',
+    retry: '再試一次',
+    name: '名稱',
+    loading: '載入中',
+    moreOptions: '更多選項',
+    optionsFor: '{{name}}的選項',
+    copyOf: '{{name}}副本',
+    deleted: '已刪除{{name}}',
+    increase: '增加{{name}}',
+    decrease: '減少{{name}}',
+    discardTitle: '要捨棄變更嗎？',
+    discardMessage: '你輸入的內容尚未儲存。',
+    discard: '捨棄',
+    keepEditing: '繼續編輯',
+    errors: {
+        invalid: '請檢查這個欄位。',
+        nameRequired: '請輸入名稱。',
+        nameTooLong: '請勿超過 60 個字。',
+        noteTooLong: '請勿超過 1,000 個字。',
+        numberRange: '請輸入 0 到 99 的號碼。',
+        numberTaken: '已有隊友使用這個背號。',
+    },
+    otherTab: {
+        title: '已在另一個分頁開啟',
+        message: '為避免資料被覆寫，一次只能在一個分頁使用。',
+        action: '在這裡使用',
+    },
+    launchFailed: {
+        title: '無法開啟儲存空間',
+        message: '你的資料沒有變動。請釋出裝置空間後再試一次。',
+    },
+    crash: {
+        title: '這個畫面發生問題',
+        message: '你的球隊和已記錄的每一球都還在。',
+    },
+    missing: {
+        title: '找不到內容',
+        message: '內容已刪除，或連結有誤。',
+    },
+};
