@@ -1,0 +1,82 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { radius, space } from '@rosinbook/shared/theme';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../../styles/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Scrim } from './Scrim';
+import { NARROW_MAX_WIDTH } from './ScrollBody';
+
+const SLIDE = { duration: 180 };
+
+export interface SheetProps extends PropsWithChildren {
+    title: string;
+    subtitle?: string;
+    onClose: () => void;
+}
+
+/** A bottom sheet, open while it is mounted. It is as tall as its content, and scrolls past the window's height. */
+export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const { top, bottom } = useSafeAreaInsets();
+    const { width } = useWindowDimensions();
+
+    return (
+        <Overlay label={title} onRequestClose={onClose}>
+            <Scrim onPress={onClose} />
+            <BottomSheet
+                enablePanDownToClose
+                onClose={onClose}
+                animationConfigs={SLIDE}
+                topInset={top + space.xl}
+                accessible={false}
+                accessibilityRole="none"
+                accessibilityLabel={null}
+                handleComponent={Handle}
+                backgroundComponent={null}
+                style={[styles.sheet, { marginHorizontal: Math.max(0, (width - NARROW_MAX_WIDTH) / 2) }]}
+            >
+                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                    <View style={styles.header}>
+                        <View style={styles.titles}>
+                            <AppText variant="title" role="heading" aria-level={2}>
+                                {title}
+                            </AppText>
+                            {subtitle ? (
+                                <AppText variant="caption" color="muted">
+                                    {subtitle}
+                                </AppText>
+                            ) : null}
+                        </View>
+                        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+                    </View>
+                    <View style={[styles.body, { paddingBottom: bottom + space.lg }]}>{children}</View>
+                </BottomSheetScrollView>
+            </BottomSheet>
+        </Overlay>
+    );
+}
+
+function Handle(): ReactElement {
+    return <View style={useStyles().handle} />;
+}
+
+const useStyles = makeStyles((palette) => ({
+    sheet: { backgroundColor: palette.background, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+    handle: {
+        alignSelf: 'center',
+        width: 36,
+        height: 4,
+        marginVertical: space.sm,
+        borderRadius: radius.pill,
+        backgroundColor: palette.outline,
+    },
+    header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.sm },
+    titles: { flex: 1 },
+    body: { paddingHorizontal: space.md, gap: space.md },
+}));

@@ -1,0 +1,2 @@
+export * from './ExportSheet';
+export * from './imageFormats';

@@ -1,0 +1,1 @@
+export { createAsyncStorage as createDeviceStorage } from './asyncStorage';
