@@ -1,7 +1,7 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
-const TESTS = ['**/__tests__/**', 'e2e/**'];
+const TESTS = ['**/__tests__/**', 'e2e/**', 'test/**'];
 
 const refuse = (message, ...group) => ({ group, message });
 const otherPackages = (...names) =>
@@ -9,7 +9,8 @@ const otherPackages = (...names) =>
         'Imports point one way: mobile, web and api import shared, and no package imports dev.',
         ...['dev', ...names].flatMap((name) => [`@rosinbook/${name}`, `@rosinbook/${name}/**`, `**/../${name}/**`]),
         '**/../e2e/**',
-        '**/../bench/**'
+        '**/../bench/**',
+        '**/../test/**'
     );
 const restrictImports = (patterns, paths = []) => ({ 'no-restricted-imports': ['error', { patterns, paths }] });
 
@@ -74,6 +75,7 @@ module.exports = defineConfig([
             '@typescript-eslint/no-non-null-assertion': 'error',
         },
     },
+    { files: ['packages/**'], rules: restrictImports([otherPackages()]) },
     // Playwright's fixtures take a callback named `use`.
     { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
     {

@@ -22,9 +22,9 @@ const transformIgnorePatterns = [
 const phone = (platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    rootDir: 'packages/mobile',
-    testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
-    setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
+    roots: ['packages/mobile', 'test'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
     transformIgnorePatterns,
 });
 
@@ -37,7 +37,6 @@ module.exports = {
             testEnvironment: 'node',
             roots: ['packages/shared', 'packages/web', 'dev'],
             testMatch: ['**/__tests__/**/*.test.ts'],
-            transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
             transformIgnorePatterns,
         },
         phone('ios'),

@@ -1,0 +1,3 @@
+import { spawnExpo } from './expo';
+
+spawnExpo(__dirname, ['start', '--web', '--localhost']);
