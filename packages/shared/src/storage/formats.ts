@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { broadcastRecordSchema } from '../broadcast';
-import { gameSchema, gameSummarySchema, summarizeGame } from '../game';
+import { encodeGame, gameSchema, gameSummarySchema, summarizeGame } from '../game';
 import { lineupSchema } from '../lineup';
 import { playerSchema } from '../roster';
 import { scheduleEventSchema } from '../schedule';
@@ -20,7 +20,7 @@ const FORMATS: { [Kind in RecordKind]: Format<Records[Kind]> } = {
     team: { version: 1, schema: teamSchema },
     player: { version: 1, schema: playerSchema },
     lineup: { version: 1, schema: lineupSchema },
-    game: { version: 1, schema: gameSchema },
+    game: { version: 1, schema: gameSchema, encode: encodeGame },
     // A cache: raise this when the engine's figures change, and launch rebuilds every summary.
     summary: { version: 1, schema: gameSummarySchema },
     tactic: { version: 1, schema: tacticSchema },

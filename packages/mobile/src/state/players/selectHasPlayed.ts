@@ -1,5 +1,11 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { foldGame, playerGames, playerOf } from '@rosinbook/shared/game';
 import type { RootState } from '../rootReducer';
 
-export function selectHasPlayed(state: RootState, playerId: string): boolean {
-    return JSON.stringify(state.games).includes(`"${playerId}"`);
-}
+/** Whether any game names this player, on the bench included. */
+export const selectHasPlayed = createSelector(
+    [(state: RootState) => state.games, (_state: RootState, playerId: string) => playerId],
+    ({ records, summaries }, id) =>
+        Object.values(summaries).some((summary) => playerGames(summary).some(({ playerId }) => playerId === id)) ||
+        Object.values(records).some((game) => game.state !== 'final' && playerOf(foldGame(game).now, id) !== undefined)
+);
