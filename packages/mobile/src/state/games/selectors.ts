@@ -1,5 +1,7 @@
+import { createSelector } from '@reduxjs/toolkit';
 import type { Game, GameSummary } from '@rosinbook/shared/game';
-import { teamRecordsSelector } from '../records';
+import { shallowEqual } from 'react-redux';
+import { byId, teamRecordsSelector } from '../records';
 import type { RootState } from '../rootReducer';
 
 const byDate = (one: { date: string }, other: { date: string }): number =>
@@ -7,6 +9,30 @@ const byDate = (one: { date: string }, other: { date: string }): number =>
 
 /** A team's final games, oldest first. */
 export const selectFinalGames = teamRecordsSelector<GameSummary>((state) => state.games.summaries, byDate);
+
+/** What a list says of a game, none of which a play changes. */
+export type GameHeading = Pick<Game, 'id' | 'teamId' | 'opponent' | 'date' | 'homeAway' | 'state'>;
+
+const latestHeadings = new Map<string, GameHeading>();
+
+function headingOf({ id, teamId, opponent, date, homeAway, state }: Game): GameHeading {
+    const heading = { id, teamId, opponent, date, homeAway, state };
+    const latest = latestHeadings.get(id);
+    if (latest && shallowEqual(latest, heading)) return latest;
+    latestHeadings.set(id, heading);
+    return heading;
+}
+
+const selectUnfinishedHeadings = createSelector([(state: RootState) => state.games.records], (records) =>
+    byId(
+        Object.values(records)
+            .filter((game) => game.state !== 'final')
+            .map(headingOf)
+    )
+);
+
+/** A team's drafts and its suspended and running games, oldest first. The array stays the same while plays are scored. */
+export const selectUnfinishedGames = teamRecordsSelector<GameHeading>(selectUnfinishedHeadings, byDate);
 
 /** The game that launch reopens. */
 export function selectGameInProgress(state: RootState): Game | undefined {
