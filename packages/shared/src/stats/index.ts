@@ -1,1 +1,4 @@
+export * from './columns';
+export * from './inningsPlayed';
 export * from './rates';
+export * from './season';

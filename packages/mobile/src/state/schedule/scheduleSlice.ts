@@ -8,14 +8,18 @@ export const scheduleSlice = createSlice({
     name: 'schedule',
     initialState,
     reducers: {
-        eventSaved(state, { payload }: PayloadAction<ScheduleEvent>) {
-            state.records[payload.id] = payload;
+        eventsSaved(state, { payload: events }: PayloadAction<ScheduleEvent[]>) {
+            for (const event of events) state.records[event.id] = event;
         },
-        eventDeleted(state, { payload: id }: PayloadAction<string>) {
-            delete state.records[id];
+        eventsDeleted(state, { payload: ids }: PayloadAction<string[]>) {
+            for (const id of ids) delete state.records[id];
+        },
+        eventLinked(state, { payload: { eventId, gameId } }: PayloadAction<{ eventId: string; gameId: string }>) {
+            const event = state.records[eventId];
+            if (event) event.gameId = gameId;
         },
     },
     extraReducers: (builder) => addTeamRecordCases(builder, 'event', initialState),
 });
 
-export const { eventSaved, eventDeleted } = scheduleSlice.actions;
+export const { eventsSaved, eventsDeleted, eventLinked } = scheduleSlice.actions;

@@ -1,0 +1,113 @@
+import { bestFirst, sortRows, type SortDirection, type StatColumn } from '@rosinbook/shared/stats';
+import { space, TOUCH_TARGET } from '@rosinbook/shared/theme';
+import { Fragment, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText, Card, IconButton, MAX_TEXT_SCALE } from '../common';
+import { GlossarySheet } from './GlossarySheet';
+import { StatTableHead } from './StatTableHead';
+import { StatTableRow, type StatRow } from './StatTableRow';
+import { widthOfLongest, type TableLayout } from './tableLayout';
+import { usePinnedColumn } from './usePinnedColumn';
+
+const ROWS_BETWEEN_HEADS = 15;
+const NAME_WIDTH = { min: 84, max: 200, shareOfWindow: 0.34 };
+
+interface Props<Line> {
+    /** Names the table for a screen reader. */
+    label: string;
+    nameHead?: string;
+    columns: readonly StatColumn<Line>[];
+    rows: readonly StatRow<Line>[];
+    total?: Line;
+    /** Opens with the best of the first column on top. */
+    sortable?: boolean;
+}
+
+/** A card of figures that scroll sideways past the names. A tap on a column's head explains it. */
+export function StatTable<Line>({ label, nameHead, columns, rows, total, sortable }: Props<Line>): ReactElement {
+    const { t } = useTranslation();
+    const window = useWindowDimensions();
+    const { pin, onScroll } = usePinnedColumn();
+    const [chosen, setChosen] = useState<{ key: string; direction: SortDirection }>();
+    const [isExplaining, setExplaining] = useState(false);
+    const sorted = sortable ? (columns.find(({ key }) => key === chosen?.key) ?? columns[0]) : undefined;
+    const direction = chosen?.direction ?? bestFirst(sorted ?? {});
+
+    const scale = Math.min(window.fontScale, MAX_TEXT_SCALE);
+    const lines = [...rows.map(({ line }) => line), ...(total ? [total] : [])];
+    const names = widthOfLongest(rows.map(({ name, detail = '' }) => name + detail)) * scale + space.xl;
+    const layout: TableLayout<Line> = {
+        columns: columns.map((column) => ({
+            ...column,
+            width: Math.max(TOUCH_TARGET, widthOfLongest([column.head(t), ...lines.map(column.text)]) * scale + space.lg + 2),
+        })),
+        nameWidth: Math.max(NAME_WIDTH.min, Math.min(names, NAME_WIDTH.max, window.width * NAME_WIDTH.shareOfWindow)),
+        pin,
+        sortedKey: sorted?.key,
+    };
+
+    const sortBy = (column: StatColumn<Line>): void => {
+        const reversed = direction === 'ascending' ? 'descending' : 'ascending';
+        setChosen({ key: column.key, direction: column.key === sorted?.key ? reversed : bestFirst(column) });
+    };
+    const explain = (): void => setExplaining(true);
+    const head = (
+        <StatTableHead
+            nameHead={nameHead ?? t('baseball.player')}
+            layout={layout}
+            direction={direction}
+            onPress={sortable ? sortBy : explain}
+        />
+    );
+    const repeatsHead = (index: number): boolean => index > 0 && index % ROWS_BETWEEN_HEADS === 0 && rows.length - index > 3;
+
+    return (
+        <Card rows>
+            <View>
+                {sorted && (
+                    <View style={styles.caption}>
+                        <AppText variant="caption" color="muted" aria-live="polite" style={styles.meaning}>
+                            <AppText variant="label" color="primary">
+                                {sorted.head(t)}
+                            </AppText>
+                            {`  ${sorted.meaning(t)}`}
+                        </AppText>
+                        <IconButton icon="help-circle-outline" label={t('stats.glossary')} onPress={explain} />
+                    </View>
+                )}
+                <Animated.ScrollView
+                    horizontal
+                    bounces={false}
+                    overScrollMode="never"
+                    persistentScrollbar
+                    onScroll={onScroll}
+                    style={!sorted && styles.flush}
+                    contentContainerStyle={styles.grow}
+                >
+                    <View role="table" aria-label={label} style={styles.grow}>
+                        {head}
+                        {(sorted ? sortRows(rows, sorted, direction) : rows).map((row, index) => (
+                            <Fragment key={row.key}>
+                                {repeatsHead(index) && head}
+                                <StatTableRow row={row} layout={layout} />
+                            </Fragment>
+                        ))}
+                        {total && (
+                            <StatTableRow isTotal row={{ key: 'total', name: t('baseball.totals'), line: total }} layout={layout} />
+                        )}
+                    </View>
+                </Animated.ScrollView>
+                {isExplaining && <GlossarySheet columns={columns} onClose={() => setExplaining(false)} />}
+            </View>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    caption: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md },
+    meaning: { flex: 1, paddingVertical: space.xs },
+    // The head's own line would double the card's edge.
+    flush: { marginTop: -1 },
+    grow: { flexGrow: 1 },
+});

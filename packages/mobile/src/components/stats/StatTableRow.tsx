@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Platform, View } from 'react-native';
+import { AppText, Touchable } from '../common';
+import { useTableStyles, type TableLayout } from './tableLayout';
+
+export interface StatRow<Line> {
+    key: string;
+    name: string;
+    /** Follows the name, muted: a position. */
+    detail?: string;
+    /** A substitute, under the player replaced. */
+    indented?: boolean;
+    line: Line;
+    onPress?: () => void;
+}
+
+interface Props<Line> {
+    row: StatRow<Line>;
+    layout: TableLayout<Line>;
+    isTotal?: boolean;
+}
+
+export function StatTableRow<Line>({ row, layout, isTotal }: Props<Line>): ReactElement {
+    const { t } = useTranslation();
+    const styles = useTableStyles();
+    const { name, detail, indented, line, onPress } = row;
+    const nameStyle = [styles.nameContent, indented && styles.indented];
+    const nameTexts = (
+        <>
+            <AppText variant="bodyStrong" numberOfLines={detail ? 1 : 2} style={styles.shrinking}>
+                {name}
+            </AppText>
+            {detail ? (
+                <AppText variant="caption" color="muted" numberOfLines={1} style={styles.shrinking}>
+                    {detail}
+                </AppText>
+            ) : null}
+        </>
+    );
+
+    return (
+        <View role="row" style={[styles.row, isTotal && styles.shaded]}>
+            <Animated.View
+                role="rowheader"
+                style={[styles.name, isTotal && styles.shaded, { width: layout.nameWidth }, layout.pin]}
+            >
+                {onPress ? (
+                    <Touchable onPress={() => onPress()} style={[nameStyle, styles.tappable]}>
+                        {nameTexts}
+                    </Touchable>
+                ) : (
+                    <View style={nameStyle}>{nameTexts}</View>
+                )}
+            </Animated.View>
+            {layout.columns.map(({ key, width, head, text }) => (
+                <View key={key} role="cell" style={[styles.cell, key === layout.sortedKey && styles.sorted, { width }]}>
+                    <AppText
+                        variant={isTotal || key === layout.sortedKey ? 'bodyStrong' : 'body'}
+                        // A phone's screen reader knows no tables, so each figure names its column.
+                        aria-label={Platform.OS === 'web' ? undefined : `${head(t)} ${text(line)}`}
+                        style={styles.figure}
+                    >
+                        {text(line)}
+                    </AppText>
+                </View>
+            ))}
+        </View>
+    );
+}

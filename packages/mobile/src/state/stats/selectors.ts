@@ -1,0 +1,30 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { avg, gamesIn, obp, seasonsOf, seasonTables, type Rate, type Season, type SeasonTables } from '@rosinbook/shared/stats';
+import { selectFinalGames } from '../games/selectors';
+import type { RootState } from '../rootReducer';
+
+/** The years in which a team has final games, newest first. */
+export const selectSeasons = createSelector([selectFinalGames], seasonsOf);
+
+export const selectSeasonGames = createSelector(
+    [
+        (state: RootState, teamId: string) => selectFinalGames(state, teamId),
+        (_state: RootState, _teamId: string, season: Season) => season,
+    ],
+    gamesIn
+);
+
+export const selectSeasonTables = createSelector([selectSeasonGames], seasonTables);
+
+const selectLatestTables = (state: RootState, teamId: string): SeasonTables =>
+    selectSeasonTables(state, teamId, selectSeasons(state, teamId)[0] ?? 'all');
+
+/** By player id, in the latest season that has games. */
+export const selectSeasonAverages = createSelector([selectLatestTables], ({ batting }): Record<string, { avg: Rate; obp: Rate }> =>
+    Object.fromEntries(batting.rows.map(({ playerId, line }) => [playerId, { avg: avg(line), obp: obp(line) }]))
+);
+
+/** By player id, in the latest season that has games. */
+export const selectSeasonBenchInnings = createSelector([selectLatestTables], ({ innings }): Record<string, number> =>
+    Object.fromEntries(innings.rows.map(({ playerId, line }) => [playerId, line.bench ?? 0]))
+);
