@@ -12,6 +12,7 @@ import {
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useModalKeys } from '../../hooks/useModalKeys';
+import { OverlayBoundary } from './OverlayBoundary';
 
 const OpenOverlays = createContext<object[]>([]);
 const SetOpenOverlays = createContext<Dispatch<SetStateAction<object[]>>>(() => undefined);
@@ -65,7 +66,9 @@ function Layer({ label, onRequestClose, children }: Props): ReactElement {
             {...outOfReach(covered)}
         >
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-                <View style={styles.fill}>{children}</View>
+                <View style={styles.fill}>
+                    <OverlayBoundary onClose={onRequestClose}>{children}</OverlayBoundary>
+                </View>
             </KeyboardAvoidingView>
         </View>
     );

@@ -12,11 +12,17 @@ import { teamSaved } from '../../state/teams/teamsSlice';
 import { addTeam } from '../../state/teams/thunks';
 import { Button, Card, Icon, IconButton, ListRow, NameDialog, Sheet } from '../common';
 
-function TeamRow({ team, onChoose, onRename }: { team: Team; onChoose: () => void; onRename: () => void }): ReactElement {
+interface RowProps {
+    team: Team;
+    isActive: boolean;
+    onChoose: () => void;
+    onRename: () => void;
+}
+
+function TeamRow({ team, isActive, onChoose, onRename }: RowProps): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const ask = useAsk();
-    const isActive = useActiveTeam().id === team.id;
     const count = useAppSelector((state) => selectRoster(state, team.id).length);
     const { name } = team;
 
@@ -46,6 +52,7 @@ function TeamRow({ team, onChoose, onRename }: { team: Team; onChoose: () => voi
 export function TeamsSheet({ onClose }: { onClose: () => void }): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
+    const activeId = useActiveTeam().id;
     const teams = useAppSelector(selectTeams);
     const [naming, setNaming] = useState<Team | 'new'>();
 
@@ -79,7 +86,13 @@ export function TeamsSheet({ onClose }: { onClose: () => void }): ReactElement {
         <Sheet title={t('team.teams.title')} onClose={onClose}>
             <Card rows>
                 {teams.map((team) => (
-                    <TeamRow key={team.id} team={team} onChoose={() => choose(team.id)} onRename={() => setNaming(team)} />
+                    <TeamRow
+                        key={team.id}
+                        team={team}
+                        isActive={team.id === activeId}
+                        onChoose={() => choose(team.id)}
+                        onRename={() => setNaming(team)}
+                    />
                 ))}
             </Card>
             <Button kind="tonal" icon="plus" label={t('team.teams.new')} onPress={() => setNaming('new')} />

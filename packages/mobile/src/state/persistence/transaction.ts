@@ -8,18 +8,15 @@ const OLD_VALUE_PREFIX = 'before-transaction:';
 /** Undoes an open transaction, clears what a finished one left, and says whether it undid anything. Safe to interrupt. */
 export async function settleTransaction(storage: KeyValueStorage): Promise<boolean> {
     const keys = await storage.keys();
-    const copies = keys.filter((key) => key.startsWith(OLD_VALUE_PREFIX));
     const isOpen = keys.includes(OPEN_KEY);
-    if (isOpen) {
-        const added = z.array(z.string()).parse(JSON.parse((await storage.get(OPEN_KEY)) ?? '[]'));
-        for (const key of added) await storage.remove(key);
-        for (const copy of copies) {
-            const text = await storage.get(copy);
-            if (text !== null) await storage.set(copy.slice(OLD_VALUE_PREFIX.length), text);
-        }
-        await storage.remove(OPEN_KEY);
+    const added = isOpen ? z.array(z.string()).parse(JSON.parse((await storage.get(OPEN_KEY)) ?? '[]')) : [];
+    for (const key of added) await storage.remove(key);
+    for (const copy of keys.filter((key) => key.startsWith(OLD_VALUE_PREFIX))) {
+        const oldText = isOpen ? await storage.get(copy) : null;
+        if (oldText !== null) await storage.set(copy.slice(OLD_VALUE_PREFIX.length), oldText);
+        await storage.remove(copy);
     }
-    for (const copy of copies) await storage.remove(copy);
+    if (isOpen) await storage.remove(OPEN_KEY);
     return isOpen;
 }
 
