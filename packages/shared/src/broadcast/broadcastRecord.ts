@@ -1,12 +1,29 @@
 import * as z from 'zod';
+import { broadcastIdSchema, youtubeIdSchema } from '../protocol';
 import { idSchema } from '../schema';
+import { NAME_STYLES } from './publicNames';
 
-/** What the phone remembers of a published game. `id` is the game's. */
+const seqSchema = z.int().min(0);
+
+/** What the phone remembers of a published game. `id` is the game's. The queue itself is the game's journal. */
 export const broadcastRecordSchema = z.object({
     id: idSchema,
     teamId: idSchema,
-    broadcastId: z.string(),
-    state: z.enum(['off', 'live', 'ended']),
+    broadcastId: broadcastIdSchema,
+    link: z.string(),
+    names: z.enum(NAME_STYLES),
+    youtubeId: youtubeIdSchema.optional(),
+    /** Set while the coach has stopped the broadcast: later entries stay on the phone. */
+    stoppedAtSeq: seqSchema.optional(),
+    /** Set only while out of touch with the server, to count what waits. The server says where to resume. */
+    ackedSeq: seqSchema.optional(),
+    /** The feed's mark once the server has all of a stopped or ended game, so that launch need not read that game. */
+    settledMark: z.string().optional(),
+    /** Kept until the server has deleted its copy, which may be after the game itself is gone. */
+    deleting: z.boolean().optional(),
 });
 
 export type BroadcastRecord = z.infer<typeof broadcastRecordSchema>;
+
+/** What the coach chooses on the share screen. */
+export type BroadcastChoices = Pick<BroadcastRecord, 'names' | 'youtubeId' | 'stoppedAtSeq'>;

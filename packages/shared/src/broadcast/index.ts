@@ -1,1 +1,5 @@
 export * from './broadcastRecord';
+export type * from './broadcastService';
+export * from './feed';
+export * from './publicNames';
+export * from './publisher';

@@ -1,0 +1,10 @@
+export * from './addresses';
+export * from './cheers';
+export * from './follow';
+export * from './limits';
+export * from './link';
+export type * from './messages';
+export * from './messageSchemas';
+export * from './refusals';
+export * from './socket';
+export * from './youtube';
