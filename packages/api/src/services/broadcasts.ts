@@ -104,7 +104,7 @@ export class Broadcasts {
 
     restart(writer: Writer): Promise<Held> {
         return inTransaction(this.pool, async (client) => {
-            const held = await this.change(client, writer, "epoch = epoch + 1, seq = 0, journal_mark = ''");
+            const held = await this.change(client, writer, "epoch = epoch + 1, seq = 0, journal_mark = '', journal_bytes = 0");
             await client.query('DELETE FROM entries WHERE broadcast_id = $1', [writer.broadcastId]);
             return held;
         });

@@ -1,3 +1,4 @@
+export * from './apiClient';
 export * from './broadcastRecord';
 export type * from './broadcastService';
 export * from './feed';

@@ -1,0 +1,3 @@
+<!doctype html>
+<title>Rosinbook</title>
+<div id="root"></div>
