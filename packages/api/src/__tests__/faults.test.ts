@@ -78,5 +78,8 @@ test('asked to stop, the API tells sockets to come back and exits cleanly', asyn
 test('the API will not start without its settings, and names each one', async () => {
     const api = spawnProduction({ SESSION_SECRET: '', PUBLIC_URL: 'https://live.example.test/path' });
     assert.equal(await api.exited, 1);
-    assert.deepEqual(api.logs.map(({ error }) => error), ['PUBLIC_URL: Give the origin alone, with no path. SESSION_SECRET: Not set.']);
+    assert.deepEqual(
+        api.logs.map(({ error }) => error),
+        ['PUBLIC_URL: Give the origin alone, with no path. SESSION_SECRET: Not set.']
+    );
 });

@@ -7,7 +7,8 @@ import { feedFor, newGame } from './support/game';
 import { database, serve } from './support/world';
 
 const { details } = feedFor(newGame());
-const stored = async ({ broadcastId }) => (await database.query('SELECT status, seq FROM broadcasts WHERE id = $1', [broadcastId]))[0];
+const stored = async ({ broadcastId }) =>
+    (await database.query('SELECT status, seq FROM broadcasts WHERE id = $1', [broadcastId]))[0];
 
 test('publishing is safe to retry, and another coach’s game of the same id has its own link', async () => {
     const api = await serve({ publicUrl: 'https://live.example.test' });
@@ -67,7 +68,9 @@ test('deleting a broadcast sends everyone away and leaves nothing behind', async
     await spectator.sees(({ connection, game }) => [connection, game ?? null], ['gone', null]);
     assert.equal(await coach.closed, 4404);
     assert.deepEqual(await database.query('SELECT seq FROM entries WHERE broadcast_id = $1', [game.broadcastId]), []);
-    await request(api.url).get(`/watch/${game.broadcastId}`).expect(404, /<title>Rosinbook</);
+    await request(api.url)
+        .get(`/watch/${game.broadcastId}`)
+        .expect(404, /<title>Rosinbook</);
 });
 
 test('a broadcast expires 30 days after its last entry', async () => {
@@ -108,7 +111,8 @@ test('the page is not indexed, may embed YouTube, and works over plain http', as
 
 test('only the app’s own origin may call from a browser', async () => {
     const api = await serve({ appOrigins: ['https://app.example.test'] });
-    const allowed = async (origin) => (await request(api.url).options('/games').set('Origin', origin)).headers['access-control-allow-origin'];
+    const allowed = async (origin) =>
+        (await request(api.url).options('/games').set('Origin', origin)).headers['access-control-allow-origin'];
     assert.equal(await allowed('https://app.example.test'), 'https://app.example.test');
     assert.equal(await allowed('https://elsewhere.example.test'), undefined);
 });

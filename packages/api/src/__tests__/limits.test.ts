@@ -12,8 +12,13 @@ const times = (count, make) => Array.from({ length: count }, (_, index) => make(
 test('a user’s broadcasts are limited, however they are timed', async () => {
     const api = await serve({ limits: { broadcastsPerUser: 2 } });
     const token = await signIn(api);
-    const results = await Promise.allSettled(times(4, (index) => clientOf(api).publish(token, { gameId: `game${index}`, details })));
-    assert.deepEqual(results.flatMap(({ reason }) => reason?.refusal ?? []), ['overLimit', 'overLimit']);
+    const results = await Promise.allSettled(
+        times(4, (index) => clientOf(api).publish(token, { gameId: `game${index}`, details }))
+    );
+    assert.deepEqual(
+        results.flatMap(({ reason }) => reason?.refusal ?? []),
+        ['overLimit', 'overLimit']
+    );
 });
 
 for (const limits of [{ entriesPerGame: 2 }, { journalBytes: 60 }]) {
@@ -33,9 +38,21 @@ test('a message that is malformed or too large closes only its own socket', asyn
     const api = await serve();
     const game = await publish(api);
     const spectator = watch(api, game);
-    const unknownEvent = JSON.stringify({ type: 'entry', broadcastId: game.broadcastId, seq: 1, mark: '', event: { type: 'GOAL' } });
+    const unknownEvent = JSON.stringify({
+        type: 'entry',
+        broadcastId: game.broadcastId,
+        seq: 1,
+        mark: '',
+        event: { type: 'GOAL' },
+    });
 
-    for (const [text, code] of [['{', 4400], ['null', 4400], ['['.repeat(50_000) + ']'.repeat(50_000), 4400], [unknownEvent, 4400], ['x'.repeat(200_000), 1009]]) {
+    for (const [text, code] of [
+        ['{', 4400],
+        ['null', 4400],
+        ['['.repeat(50_000) + ']'.repeat(50_000), 4400],
+        [unknownEvent, 4400],
+        ['x'.repeat(200_000), 1009],
+    ]) {
         const coach = await openAsCoach(api, game);
         coach.socket.send(text);
         assert.equal(await coach.closed, code);
@@ -53,7 +70,10 @@ test('a socket that floods, or falls silent, is closed', async () => {
     const flooder = await connect(await serve({ limits: { spectatorMessagesPerMinute: 3 } }), SPECTATOR_SOCKET_PATH);
     times(4, () => flooder.send({ type: 'ping' }));
     assert.equal(await flooder.closed, 1013);
-    assert.deepEqual(flooder.heard, times(3, () => ({ type: 'pong' })));
+    assert.deepEqual(
+        flooder.heard,
+        times(3, () => ({ type: 'pong' }))
+    );
 
     const mute = await connect(await serve({ limits: { spectatorSilenceMs: 50 } }), SPECTATOR_SOCKET_PATH);
     assert.equal(await mute.closed, 1006);

@@ -93,7 +93,13 @@ test('with coach and spectator on different processes, the doorbell alone carrie
 
 test('choosing numbers only takes the names already sent off the server and the page', async () => {
     const api = await serve();
-    const late = { type: 'JOIN', side: 'us', playerId: 'late', bats: true, players: [{ id: 'late', name: 'Luz Rivera', number: 9 }] };
+    const late = {
+        type: 'JOIN',
+        side: 'us',
+        playerId: 'late',
+        bats: true,
+        players: [{ id: 'late', name: 'Luz Rivera', number: 9 }],
+    };
     const published = await publish(api, score(recordEvent(newGame(), late), 'single'));
     const coach = broadcast(api, published);
     const spectator = watch(api, published);
@@ -118,7 +124,8 @@ test('viewers and the coach’s presence are counted across processes, and a los
     await eventually(() => assert.equal(coach.state.crowd.viewers, 2));
 
     coach.close();
-    for (const spectator of [near, far]) await spectator.sees(({ crowd, game }) => [crowd.coachOnline, game.status], [false, 'live']);
+    for (const spectator of [near, far])
+        await spectator.sees(({ crowd, game }) => [crowd.coachOnline, game.status], [false, 'live']);
 });
 
 test('each spectator’s cheers count once a second, and everyone sees the totals', async () => {

@@ -32,7 +32,13 @@ const signedWith =
 
 async function proofWith(claims = {}, sign = signedWith(googles.privateKey)) {
     const secret = newSecret();
-    const usual = { iss: 'https://accounts.google.com', aud: 'our-client', sub: '1001', exp: inSeconds(3600), nonce: nonceOf(secret) };
+    const usual = {
+        iss: 'https://accounts.google.com',
+        aud: 'our-client',
+        sub: '1001',
+        exp: inSeconds(3600),
+        nonce: nonceOf(secret),
+    };
     return { secret, idToken: await sign({ ...usual, ...claims }) };
 }
 
@@ -79,7 +85,8 @@ test('an expired, forged or missing session is refused, and a socket is told so 
     const sessionSecret = newSecret();
     const api = await serve({ sessionSecret });
     const { userId } = await clientOf(api).startSession({ idToken: 'coach', secret: newSecret() });
-    const session = (secret, seconds) => signedWith(Buffer.from(secret), { alg: 'HS256' })({ sub: userId, exp: inSeconds(seconds) });
+    const session = (secret, seconds) =>
+        signedWith(Buffer.from(secret), { alg: 'HS256' })({ sub: userId, exp: inSeconds(seconds) });
 
     for (const token of [await session(sessionSecret, -1), await session(newSecret(), 600), '']) {
         await assert.rejects(clientOf(api).deleteAccount(token), { refusal: 'signedOut' });
@@ -138,7 +145,12 @@ test('the way back forwards Google’s answer to a configured target only', asyn
         const link = { href, dataset: { web } };
         const jumps = [];
         const location = { hash: `#state=${state}&id_token=abc`, replace: (url) => jumps.push(url) };
-        runInNewContext(script.text, { URLSearchParams, location, history: { replaceState() {} }, document: { querySelector: () => link } });
+        runInNewContext(script.text, {
+            URLSearchParams,
+            location,
+            history: { replaceState() {} },
+            document: { querySelector: () => link },
+        });
         assert.deepEqual([link.href, ...jumps], [target + location.hash, target + location.hash]);
     }
 });

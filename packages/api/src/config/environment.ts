@@ -11,7 +11,10 @@ const environmentSchema = z.object({
     SESSION_SECRET: z.string().min(32),
     GOOGLE_CLIENT_ID: z.string(),
     WEB_APP_ORIGIN: originSchema.optional(),
-    APP_SCHEME: z.string().regex(/^[a-z][a-z0-9+.-]*$/).default('rosinbook'),
+    APP_SCHEME: z
+        .string()
+        .regex(/^[a-z][a-z0-9+.-]*$/)
+        .default('rosinbook'),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),

@@ -22,7 +22,9 @@ export const answerErrors =
         if (error instanceof SupersededError) return response.status(409).json({ error: 'superseded' });
         if (error instanceof ZodError) {
             const [issue] = error.issues;
-            return response.status(REFUSAL_STATUS.invalid).json({ error: 'invalid', field: issue?.path.join('.'), reason: issue?.message });
+            return response
+                .status(REFUSAL_STATUS.invalid)
+                .json({ error: 'invalid', field: issue?.path.join('.'), reason: issue?.message });
         }
         log.error(describeError(error), 'Could not serve a request');
         return response.status(503).json({ error: 'unavailable' });

@@ -1,4 +1,12 @@
-import { BROADCAST_ID, endRequestSchema, PAGE_PATH, publishRequestSchema, RefusedError, signInProofSchema, type Published } from '@rosinbook/shared/protocol';
+import {
+    BROADCAST_ID,
+    endRequestSchema,
+    PAGE_PATH,
+    publishRequestSchema,
+    RefusedError,
+    signInProofSchema,
+    type Published,
+} from '@rosinbook/shared/protocol';
 import cors from 'cors';
 import { json, Router, type Request } from 'express';
 import type { Context } from '../context';

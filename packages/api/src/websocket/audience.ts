@@ -30,7 +30,11 @@ export class Audience {
 
     private get hasNews(): boolean {
         const { viewers, coaches } = this.reported;
-        return viewers !== this.spectators.size || coaches !== this.coaches.size || CHEERS.some((cheer) => this.unreportedCheers[cheer]);
+        return (
+            viewers !== this.spectators.size ||
+            coaches !== this.coaches.size ||
+            CHEERS.some((cheer) => this.unreportedCheers[cheer])
+        );
     }
 
     seat(peer: Peer, among: 'spectators' | 'coaches'): void {

@@ -1,4 +1,11 @@
-import { coachMessageSchema, ENTRIES_IN_FLIGHT, RefusedError, type CoachMessage, type Held, type MessageToCoach } from '@rosinbook/shared/protocol';
+import {
+    coachMessageSchema,
+    ENTRIES_IN_FLIGHT,
+    RefusedError,
+    type CoachMessage,
+    type Held,
+    type MessageToCoach,
+} from '@rosinbook/shared/protocol';
 import type { Context } from '../context';
 import type { Writer } from '../services/broadcasts';
 import { frameOf, TRY_AGAIN_LATER, type Peer } from './peer';

@@ -1,4 +1,11 @@
-import { closeCodeOf, RefusedError, type MessageToCoach, type MessageToSpectator, type Ping, type Pong } from '@rosinbook/shared/protocol';
+import {
+    closeCodeOf,
+    RefusedError,
+    type MessageToCoach,
+    type MessageToSpectator,
+    type Ping,
+    type Pong,
+} from '@rosinbook/shared/protocol';
 import type { Logger } from 'pino';
 import type { RawData, WebSocket } from 'ws';
 import type { ZodType } from 'zod';

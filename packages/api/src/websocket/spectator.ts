@@ -1,4 +1,10 @@
-import { CHEER_INTERVAL_MS, closeCodeOf, spectatorMessageSchema, type Cheer, type SpectatorMessage } from '@rosinbook/shared/protocol';
+import {
+    CHEER_INTERVAL_MS,
+    closeCodeOf,
+    spectatorMessageSchema,
+    type Cheer,
+    type SpectatorMessage,
+} from '@rosinbook/shared/protocol';
 import type { Context } from '../context';
 import type { Peer } from './peer';
 import type { Room } from './room';

@@ -25,13 +25,20 @@ export function createApiClient(apiUrl: string, { fetch, openSocket, timers }: N
         const cancelTimeout = timers.after(REQUEST_TIMEOUT_MS, () => abort.abort());
         try {
             const headers = { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) };
-            const response = await fetch(apiUrl + path, { method, headers, body: body && JSON.stringify(body), signal: abort.signal });
+            const response = await fetch(apiUrl + path, {
+                method,
+                headers,
+                body: body && JSON.stringify(body),
+                signal: abort.signal,
+            });
             if (response.status === 204) return undefined;
             const answer = (await response.json()) as { error?: unknown };
             if (response.ok) return answer;
             // A proxy's own 404 or 401 does not name a refusal, and says nothing about the broadcast or the session.
             const refusal = refusalOfStatus(response.status);
-            throw refusal && answer.error === refusal ? new RefusedError(refusal) : new Error(`The API answered ${response.status}.`);
+            throw refusal && answer.error === refusal
+                ? new RefusedError(refusal)
+                : new Error(`The API answered ${response.status}.`);
         } finally {
             cancelTimeout();
         }

@@ -22,12 +22,12 @@ export interface PublisherOptions {
     token: string;
     broadcastId: string;
     feed: Feed;
-    onAcked: (seq: number) => void;
-    onCrowd: (crowd: Crowd) => void;
+    onAcked?: (seq: number) => void;
+    onCrowd?: (crowd: Crowd) => void;
     /** After a refusal the publisher has stopped; otherwise it is trying again. */
-    onDown: (refusal?: Refusal) => void;
+    onDown?: (refusal?: Refusal) => void;
     /** The server holds all of a feed that is not live. */
-    onSettled: (feed: Feed) => void;
+    onSettled?: (feed: Feed) => void;
 }
 
 export interface Publisher {
@@ -42,9 +42,11 @@ function messagesFor(broadcastId: string, held: Held, feed: Feed): CoachMessage[
     if (held.seq > 0 && feed.entries[held.seq - 1]?.mark !== held.journalMark) return [{ type: 'restart', broadcastId }];
 
     const messages: CoachMessage[] = [];
-    if (held.detailsMark !== feed.detailsMark) messages.push({ type: 'details', broadcastId, details: feed.details, mark: feed.detailsMark });
+    if (held.detailsMark !== feed.detailsMark)
+        messages.push({ type: 'details', broadcastId, details: feed.details, mark: feed.detailsMark });
     if (held.status !== 'live' && feed.status === 'live') messages.push({ type: 'resume', broadcastId });
-    for (const entry of feed.entries.slice(held.seq, held.seq + ENTRIES_IN_FLIGHT)) messages.push({ type: 'entry', broadcastId, ...entry });
+    for (const entry of feed.entries.slice(held.seq, held.seq + ENTRIES_IN_FLIGHT))
+        messages.push({ type: 'entry', broadcastId, ...entry });
     return messages;
 }
 
@@ -75,14 +77,14 @@ export function startPublisher(options: PublisherOptions): Publisher {
         const messages = messagesFor(broadcastId, held, feed);
         if (messages.length > 0) return send(messages);
         if (feed.status === 'live') return;
-        if (feed.status === held.status) options.onSettled(feed);
+        if (feed.status === held.status) options.onSettled?.(feed);
         else end(held, feed.status);
     }
 
     function answered(now: Held | undefined): void {
         held = now;
         awaitAnswers(unanswered - 1);
-        if (held && unanswered === 0) options.onAcked(held.seq);
+        if (held && unanswered === 0) options.onAcked?.(held.seq);
         advance();
     }
 
@@ -97,7 +99,7 @@ export function startPublisher(options: PublisherOptions): Publisher {
     function failEnding(error: unknown): void {
         if (!(error instanceof RefusedError)) return link.redial();
         close();
-        options.onDown(error.refusal);
+        options.onDown?.(error.refusal);
     }
 
     function forget(): void {
@@ -116,13 +118,13 @@ export function startPublisher(options: PublisherOptions): Publisher {
         heartbeatMs: COACH_HEARTBEAT_MS,
         onOpen: () => send([{ type: 'open', broadcastId }]),
         onMessage: (message) => {
-            if (message.type === 'crowd') options.onCrowd(message.crowd);
+            if (message.type === 'crowd') options.onCrowd?.(message.crowd);
             if (message.type === 'ack') answered(message);
             if (message.type === 'gap') answered(held);
         },
         onDown: (refusal) => {
             forget();
-            options.onDown(refusal);
+            options.onDown?.(refusal);
         },
     });
 

@@ -84,7 +84,8 @@ export type CrowdMessage = { type: 'crowd'; crowd: Crowd };
 
 export type MessageToCoach = ({ type: 'ack' } & Held) | { type: 'gap'; wanted: number } | CrowdMessage;
 
-export type SpectatorMessage = { type: 'watch'; broadcastId: string; epoch: number; seq: number } | { type?: undefined; cheer: Cheer };
+export type SpectatorMessage =
+    { type: 'watch'; broadcastId: string; epoch: number; seq: number } | { type?: undefined; cheer: Cheer };
 
 /** Keep the first `after` entries already held, and add `entries`. */
 export interface Snapshot {

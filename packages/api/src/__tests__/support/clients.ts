@@ -2,19 +2,28 @@ import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createApiClient, startPublisher } from '@rosinbook/shared/broadcast';
-import { COACH_SOCKET_PATH, followBroadcast, socketUrl, SPECTATOR_SOCKET_PATH, SUBPROTOCOL, timersOf } from '@rosinbook/shared/protocol';
+import {
+    COACH_SOCKET_PATH,
+    followBroadcast,
+    socketUrl,
+    SPECTATOR_SOCKET_PATH,
+    SUBPROTOCOL,
+    timersOf,
+} from '@rosinbook/shared/protocol';
 import { WebSocket } from 'ws';
 import { feedFor, newGame } from './game';
 import { afterTest, eventually } from './world';
 
 const timers = timersOf(globalThis);
-const openSocket = (url: string, token: string) => new WebSocket(url, SUBPROTOCOL, { headers: { Authorization: `Bearer ${token}` } });
+const openSocket = (url: string, token: string) =>
+    new WebSocket(url, SUBPROTOCOL, { headers: { Authorization: `Bearer ${token}` } });
 
 export const clientOf = (api: { url: string }) => createApiClient(api.url, { fetch, openSocket, timers });
 
 export const newSecret = () => randomBytes(32).toString('hex');
 
-export const signIn = async (api, user = newSecret()) => (await clientOf(api).startSession({ idToken: user, secret: newSecret() })).token;
+export const signIn = async (api, user = newSecret()) =>
+    (await clientOf(api).startSession({ idToken: user, secret: newSecret() })).token;
 
 export async function publish(api, game = newGame()) {
     const token = await signIn(api);
@@ -44,7 +53,13 @@ export async function connect(api, path: string, token?: string, options = {}) {
 export async function openAsCoach(api, { token, broadcastId }) {
     const coach = await connect(api, COACH_SOCKET_PATH, token);
     const held = await coach.ask({ type: 'open', broadcastId });
-    const entry = (seq: number, event: object = { type: 'BALL', side: 'us' }) => ({ type: 'entry', broadcastId, seq, event, mark: `m${seq}` });
+    const entry = (seq: number, event: object = { type: 'BALL', side: 'us' }) => ({
+        type: 'entry',
+        broadcastId,
+        seq,
+        event,
+        mark: `m${seq}`,
+    });
     return { ...coach, held, entry };
 }
 

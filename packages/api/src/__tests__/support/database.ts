@@ -17,7 +17,8 @@ export async function createDatabase() {
     return {
         url,
         query: (sql: string, values?: unknown[]) => query(url, sql, values),
-        listeners: async () => (await query(server, `SELECT ${sessions} AND query LIKE 'LISTEN%' AND state = 'idle'`, [name])).length,
+        listeners: async () =>
+            (await query(server, `SELECT ${sessions} AND query LIKE 'LISTEN%' AND state = 'idle'`, [name])).length,
         cutConnections: () => query(server, `SELECT pg_terminate_backend(pid) ${sessions}`, [name]),
         allowConnections: (allowed: boolean) => query(server, `ALTER DATABASE ${name} ALLOW_CONNECTIONS ${allowed}`),
         drop: () => query(server, `DROP DATABASE ${name}`),

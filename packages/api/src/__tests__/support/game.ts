@@ -23,6 +23,7 @@ export function newGame(fields = {}) {
     return recordEvent(game, START_GAME);
 }
 
-export const score = (game: Game, ...keys: ScoringKey[]) => keys.reduce((now, key) => recordEvent(now, pressKey(now, key).event), game);
+export const score = (game: Game, ...keys: ScoringKey[]) =>
+    keys.reduce((now, key) => recordEvent(now, pressKey(now, key).event), game);
 
 export const feedFor = (game: Game, choices = {}) => feedOf(game, team, 'en', { names: 'short', ...choices });

@@ -2,93 +2,95 @@ import type { Translation } from '../../i18n';
 import type { broadcast as english } from '../en/broadcast';
 
 export const broadcast: Translation<typeof english> = {
-    "title": "Compartir en vivo",
-    "goLive": "Transmitir",
-    "goLiveAgain": "Volver a transmitir",
-    "stop": "Detener transmisión",
-    "intro": {
-        "title": "Que la familia siga el partido",
-        "body": "Escanean un código y ven cada jugada en su teléfono, sin app y sin cuenta."
+    title: 'Compartir en vivo',
+    goLive: 'Transmitir',
+    goLiveAgain: 'Volver a transmitir',
+    stop: 'Detener transmisión',
+    intro: {
+        title: 'Que la familia siga el partido',
+        body: 'Escanean un código y ven cada jugada en su teléfono, sin app y sin cuenta.',
     },
-    "privacy": "Cualquiera con el enlace puede verlo. Las fotos, valoraciones y notas se quedan en este teléfono. La página se borra {{days}} días después de la última jugada.",
-    "signIn": {
-        "button": "Iniciar sesión con Google",
-        "why": "Al iniciar sesión, solo tú puedes cambiar la página de este partido.",
-        "again": "Inicia sesión para seguir compartiendo. Tus jugadas están guardadas en este teléfono y se enviarán en orden.",
-        "backToApp": "Volver a Rosinbook"
+    privacy:
+        'Cualquiera con el enlace puede verlo. Las fotos, valoraciones y notas se quedan en este teléfono. La página se borra {{days}} días después de la última jugada.',
+    signIn: {
+        button: 'Iniciar sesión con Google',
+        why: 'Al iniciar sesión, solo tú puedes cambiar la página de este partido.',
+        again: 'Inicia sesión para seguir compartiendo. Tus jugadas están guardadas en este teléfono y se enviarán en orden.',
+        backToApp: 'Volver a Rosinbook',
     },
-    "names": {
-        "label": "Nombres de los jugadores",
-        "short": "Abreviados",
-        "full": "Completos",
-        "numbers": "Números",
-        "example": "El público ve «{{example}}»."
+    names: {
+        label: 'Nombres de los jugadores',
+        short: 'Abreviados',
+        full: 'Completos',
+        numbers: 'Números',
+        example: 'El público ve «{{example}}».',
     },
-    "youtube": {
-        "label": "Enlace de YouTube (opcional)",
-        "added": "El público ve este video en la pestaña YouTube.",
-        "notAVideo": "No es el enlace de un video o directo de YouTube.",
-        "channel": "Es el enlace de un canal. Abre el directo en YouTube, toca Compartir y pega ese enlace."
+    youtube: {
+        label: 'Enlace de YouTube (opcional)',
+        added: 'El público ve este video en la pestaña YouTube.',
+        notAVideo: 'No es el enlace de un video o directo de YouTube.',
+        channel: 'Es el enlace de un canal. Abre el directo en YouTube, toca Compartir y pega ese enlace.',
     },
-    "link": {
-        "qrCode": "Código QR del enlace del partido",
-        "scan": "Escanea para seguir el partido",
-        "copy": "Copiar",
-        "copied": "Enlace copiado",
-        "notCopied": "No se pudo copiar el enlace. Selecciónalo bajo el código y cópialo.",
-        "share": "Compartir"
+    link: {
+        qrCode: 'Código QR del enlace del partido',
+        scan: 'Escanea para seguir el partido',
+        copy: 'Copiar',
+        copied: 'Enlace copiado',
+        notCopied: 'No se pudo copiar el enlace. Selecciónalo bajo el código y cópialo.',
+        share: 'Compartir',
     },
-    "pill": {
-        "live": "EN VIVO · {{viewers}}",
-        "waiting": "{{plays}} en espera",
-        "connecting": "Conectando",
-        "signIn": "Inicia sesión",
-        "blocked": "Sin enviar",
-        "stopped": "Detenida",
-        "ended": "Compartido"
+    pill: {
+        live: 'EN VIVO · {{viewers}}',
+        waiting: '{{plays}} en espera',
+        connecting: 'Conectando',
+        signIn: 'Inicia sesión',
+        blocked: 'Sin enviar',
+        stopped: 'Detenida',
+        ended: 'Compartido',
     },
-    "status": {
-        "live_one": "En vivo, {{count}} espectador",
-        "live_other": "En vivo, {{count}} espectadores",
-        "waiting_one": "{{count}} jugada en espera de envío",
-        "waiting_other": "{{count}} jugadas en espera de envío",
-        "connecting": "Conectando con la transmisión",
-        "signIn": "Inicia sesión para seguir compartiendo",
-        "blocked": "Las jugadas no se están enviando",
-        "stopped": "Transmisión detenida",
-        "ended": "Resultado final compartido"
+    status: {
+        live_one: 'En vivo, {{count}} espectador',
+        live_other: 'En vivo, {{count}} espectadores',
+        waiting_one: '{{count}} jugada en espera de envío',
+        waiting_other: '{{count}} jugadas en espera de envío',
+        connecting: 'Conectando con la transmisión',
+        signIn: 'Inicia sesión para seguir compartiendo',
+        blocked: 'Las jugadas no se están enviando',
+        stopped: 'Transmisión detenida',
+        ended: 'Resultado final compartido',
     },
-    "notes": {
-        "offline": "Sigue anotando. Cada jugada se enviará, en orden, cuando vuelva la conexión.",
-        "stopped": "El público ve el partido como estaba al detenerlo. El enlace será el mismo cuando vuelvas a transmitir."
+    notes: {
+        offline: 'Sigue anotando. Cada jugada se enviará, en orden, cuando vuelva la conexión.',
+        stopped: 'El público ve el partido como estaba al detenerlo. El enlace será el mismo cuando vuelvas a transmitir.',
     },
-    "problems": {
-        "unreachable": "No se pudo conectar. Revisa tu conexión e inténtalo de nuevo.",
-        "notSetUp": "Esta copia de Rosinbook no tiene un servidor de transmisión configurado.",
-        "signedOut": "No se aceptó tu sesión. Iníciala de nuevo.",
-        "notOwner": "Este partido se compartió desde otra cuenta de Google. Inicia sesión con ella o crea un enlace nuevo.",
-        "overLimit": "Se alcanzó el límite del servidor, por duración del partido o por partidos compartidos. Puedes seguir anotando.",
-        "invalid": "El servidor no aceptó este partido. Actualiza Rosinbook e inténtalo de nuevo."
+    problems: {
+        unreachable: 'No se pudo conectar. Revisa tu conexión e inténtalo de nuevo.',
+        notSetUp: 'Esta copia de Rosinbook no tiene un servidor de transmisión configurado.',
+        signedOut: 'No se aceptó tu sesión. Iníciala de nuevo.',
+        notOwner: 'Este partido se compartió desde otra cuenta de Google. Inicia sesión con ella o crea un enlace nuevo.',
+        overLimit:
+            'Se alcanzó el límite del servidor, por duración del partido o por partidos compartidos. Puedes seguir anotando.',
+        invalid: 'El servidor no aceptó este partido. Actualiza Rosinbook e inténtalo de nuevo.',
     },
-    "newLink": "Crear un enlace nuevo",
-    "delete": {
-        "action": "Eliminar transmisión",
-        "title": "¿Eliminar esta transmisión?",
-        "body": "El enlace dejará de funcionar para todos. El partido se queda en este teléfono.",
-        "pending": "La página anterior se borrará en cuanto este teléfono tenga conexión y sesión iniciada."
+    newLink: 'Crear un enlace nuevo',
+    delete: {
+        action: 'Eliminar transmisión',
+        title: '¿Eliminar esta transmisión?',
+        body: 'El enlace dejará de funcionar para todos. El partido se queda en este teléfono.',
+        pending: 'La página anterior se borrará en cuanto este teléfono tenga conexión y sesión iniciada.',
     },
-    "account": {
-        "title": "Transmisión en vivo",
-        "signedIn": "Sesión iniciada con Google",
-        "onlyToShare": "Solo hace falta para transmitir un partido",
-        "signOut": "Cerrar sesión",
-        "delete": "Eliminar cuenta",
-        "deleteTitle": "¿Eliminar tu cuenta de transmisión?",
-        "deleteBody": "Todos los enlaces que compartiste dejarán de funcionar. Tus equipos y partidos se quedan en este teléfono.",
-        "deleted": "Cuenta eliminada"
+    account: {
+        title: 'Transmisión en vivo',
+        signedIn: 'Sesión iniciada con Google',
+        onlyToShare: 'Solo hace falta para transmitir un partido',
+        signOut: 'Cerrar sesión',
+        delete: 'Eliminar cuenta',
+        deleteTitle: '¿Eliminar tu cuenta de transmisión?',
+        deleteBody: 'Todos los enlaces que compartiste dejarán de funcionar. Tus equipos y partidos se quedan en este teléfono.',
+        deleted: 'Cuenta eliminada',
     },
-    "preview": {
-        "title": "{{team}} vs. {{opponent}}",
-        "description": "Sigue el marcador, las jugadas y las estadísticas. No necesitas una app."
-    }
+    preview: {
+        title: '{{team}} vs. {{opponent}}',
+        description: 'Sigue el marcador, las jugadas y las estadísticas. No necesitas una app.',
+    },
 };

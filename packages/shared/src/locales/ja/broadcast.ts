@@ -2,91 +2,93 @@ import type { Translation } from '../../i18n';
 import type { broadcast as english } from '../en/broadcast';
 
 export const broadcast: Translation<typeof english> = {
-    "title": "ライブ共有",
-    "goLive": "配信する",
-    "goLiveAgain": "配信を再開",
-    "stop": "配信を停止",
-    "intro": {
-        "title": "家族に試合を届けましょう",
-        "body": "コードを読み取るだけで、アプリもアカウントもなしで、すべてのプレーを自分のスマホで見られます。"
+    title: 'ライブ共有',
+    goLive: '配信する',
+    goLiveAgain: '配信を再開',
+    stop: '配信を停止',
+    intro: {
+        title: '家族に試合を届けましょう',
+        body: 'コードを読み取るだけで、アプリもアカウントもなしで、すべてのプレーを自分のスマホで見られます。',
     },
-    "privacy": "リンクを知っている人は誰でも見られます。写真・評価・メモはこの端末から出ません。ページは最後のプレーから{{days}}日後に削除されます。",
-    "signIn": {
-        "button": "Google でログイン",
-        "why": "ログインすると、この試合のページを変更できるのはあなただけになります。",
-        "again": "共有を続けるにはログインしてください。プレーはこの端末に保存されており、順番に送信されます。",
-        "backToApp": "Rosinbook に戻る"
+    privacy:
+        'リンクを知っている人は誰でも見られます。写真・評価・メモはこの端末から出ません。ページは最後のプレーから{{days}}日後に削除されます。',
+    signIn: {
+        button: 'Google でログイン',
+        why: 'ログインすると、この試合のページを変更できるのはあなただけになります。',
+        again: '共有を続けるにはログインしてください。プレーはこの端末に保存されており、順番に送信されます。',
+        backToApp: 'Rosinbook に戻る',
     },
-    "names": {
-        "label": "選手名の表示",
-        "short": "一部のみ",
-        "full": "フルネーム",
-        "numbers": "背番号のみ",
-        "example": "観戦ページには「{{example}}」と表示されます。"
+    names: {
+        label: '選手名の表示',
+        short: '一部のみ',
+        full: 'フルネーム',
+        numbers: '背番号のみ',
+        example: '観戦ページには「{{example}}」と表示されます。',
     },
-    "youtube": {
-        "label": "YouTube のリンク（任意）",
-        "added": "観戦ページの YouTube タブにこの動画が表示されます。",
-        "notAVideo": "YouTube の動画またはライブ配信のリンクではありません。",
-        "channel": "チャンネルのリンクです。YouTube で配信を開き、「共有」のリンクを貼り付けてください。"
+    youtube: {
+        label: 'YouTube のリンク（任意）',
+        added: '観戦ページの YouTube タブにこの動画が表示されます。',
+        notAVideo: 'YouTube の動画またはライブ配信のリンクではありません。',
+        channel: 'チャンネルのリンクです。YouTube で配信を開き、「共有」のリンクを貼り付けてください。',
     },
-    "link": {
-        "qrCode": "試合リンクの QR コード",
-        "scan": "読み取って試合を見る",
-        "copy": "リンクをコピー",
-        "copied": "リンクをコピーしました",
-        "notCopied": "コピーできませんでした。コードの下のリンクを選択してコピーしてください。",
-        "share": "リンクを共有"
+    link: {
+        qrCode: '試合リンクの QR コード',
+        scan: '読み取って試合を見る',
+        copy: 'リンクをコピー',
+        copied: 'リンクをコピーしました',
+        notCopied: 'コピーできませんでした。コードの下のリンクを選択してコピーしてください。',
+        share: 'リンクを共有',
     },
-    "pill": {
-        "live": "LIVE · {{viewers}}",
-        "waiting": "未送信 {{plays}}",
-        "connecting": "接続中",
-        "signIn": "ログイン",
-        "blocked": "送信不可",
-        "stopped": "停止中",
-        "ended": "共有済み"
+    pill: {
+        live: 'LIVE · {{viewers}}',
+        waiting: '未送信 {{plays}}',
+        connecting: '接続中',
+        signIn: 'ログイン',
+        blocked: '送信不可',
+        stopped: '停止中',
+        ended: '共有済み',
     },
-    "status": {
-        "live_other": "配信中・{{count}}人が観戦",
-        "waiting_other": "{{count}}件のプレーが送信待ち",
-        "connecting": "ライブ共有に接続中",
-        "signIn": "共有を続けるにはログイン",
-        "blocked": "プレーが送信されていません",
-        "stopped": "配信を停止しています",
-        "ended": "最終スコアを共有しています"
+    status: {
+        live_other: '配信中・{{count}}人が観戦',
+        waiting_other: '{{count}}件のプレーが送信待ち',
+        connecting: 'ライブ共有に接続中',
+        signIn: '共有を続けるにはログイン',
+        blocked: 'プレーが送信されていません',
+        stopped: '配信を停止しています',
+        ended: '最終スコアを共有しています',
     },
-    "notes": {
-        "offline": "そのまま記録を続けてください。接続が戻ると、すべて順番に送信されます。",
-        "stopped": "観戦ページには停止した時点までが表示されます。再開してもリンクは変わりません。"
+    notes: {
+        offline: 'そのまま記録を続けてください。接続が戻ると、すべて順番に送信されます。',
+        stopped: '観戦ページには停止した時点までが表示されます。再開してもリンクは変わりません。',
     },
-    "problems": {
-        "unreachable": "ライブ共有に接続できませんでした。通信状況を確認して、もう一度お試しください。",
-        "notSetUp": "この Rosinbook にはライブ共有のサーバーが設定されていません。",
-        "signedOut": "ログインを確認できませんでした。もう一度ログインしてください。",
-        "notOwner": "この試合は別の Google アカウントで共有されました。そのアカウントでログインするか、新しいリンクを作成してください。",
-        "overLimit": "試合の長さ、または共有した試合数がサーバーの上限に達しました。記録はそのまま続けられます。",
-        "invalid": "サーバーがこの試合を受け付けませんでした。Rosinbook を更新して、もう一度お試しください。"
+    problems: {
+        unreachable: 'ライブ共有に接続できませんでした。通信状況を確認して、もう一度お試しください。',
+        notSetUp: 'この Rosinbook にはライブ共有のサーバーが設定されていません。',
+        signedOut: 'ログインを確認できませんでした。もう一度ログインしてください。',
+        notOwner:
+            'この試合は別の Google アカウントで共有されました。そのアカウントでログインするか、新しいリンクを作成してください。',
+        overLimit: '試合の長さ、または共有した試合数がサーバーの上限に達しました。記録はそのまま続けられます。',
+        invalid: 'サーバーがこの試合を受け付けませんでした。Rosinbook を更新して、もう一度お試しください。',
     },
-    "newLink": "新しいリンクを作成",
-    "delete": {
-        "action": "配信を削除",
-        "title": "この配信を削除しますか？",
-        "body": "リンクは誰も開けなくなります。試合はこの端末に残ります。",
-        "pending": "この端末がオンラインでログイン中になり次第、以前のページを削除します。"
+    newLink: '新しいリンクを作成',
+    delete: {
+        action: '配信を削除',
+        title: 'この配信を削除しますか？',
+        body: 'リンクは誰も開けなくなります。試合はこの端末に残ります。',
+        pending: 'この端末がオンラインでログイン中になり次第、以前のページを削除します。',
     },
-    "account": {
-        "title": "ライブ共有",
-        "signedIn": "Google でログイン中",
-        "onlyToShare": "試合をライブ共有するときだけ必要です",
-        "signOut": "ログアウト",
-        "delete": "アカウントを削除",
-        "deleteTitle": "ライブ共有のアカウントを削除しますか？",
-        "deleteBody": "共有したリンクはすべて開けなくなります。チームと試合はこの端末に残ります。",
-        "deleted": "アカウントを削除しました"
+    account: {
+        title: 'ライブ共有',
+        signedIn: 'Google でログイン中',
+        onlyToShare: '試合をライブ共有するときだけ必要です',
+        signOut: 'ログアウト',
+        delete: 'アカウントを削除',
+        deleteTitle: 'ライブ共有のアカウントを削除しますか？',
+        deleteBody: '共有したリンクはすべて開けなくなります。チームと試合はこの端末に残ります。',
+        deleted: 'アカウントを削除しました',
     },
-    "preview": {
-        "title": "{{team}} 対 {{opponent}}",
-        "description": "スコア・試合経過・成績をアプリなしで見られます。"
-    }
+    preview: {
+        title: '{{team}} 対 {{opponent}}',
+        description: 'スコア・試合経過・成績をアプリなしで見られます。',
+    },
 };
