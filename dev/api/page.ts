@@ -6,4 +6,7 @@ const VITE = path.join(path.dirname(require.resolve('vite/package.json')), 'bin/
 
 /** Builds the spectator page where the API looks for it. */
 export const spawnPageBuild = (...flags: string[]): ChildProcess =>
-    spawn(process.execPath, [VITE, 'build', '--logLevel', 'warn', ...flags], { cwd: PROJECT, stdio: ['ignore', 'inherit', 'inherit'] });
+    spawn(process.execPath, [VITE, 'build', '--logLevel', 'warn', ...flags], {
+        cwd: PROJECT,
+        stdio: ['ignore', 'inherit', 'inherit'],
+    });

@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { createApiClient, feedOf, startPublisher, type BroadcastChoices, type BroadcastService, type Feed, type Publisher } from '@rosinbook/shared/broadcast';
+import {
+    createApiClient,
+    feedOf,
+    startPublisher,
+    type BroadcastChoices,
+    type BroadcastService,
+    type Feed,
+    type Publisher,
+} from '@rosinbook/shared/broadcast';
 import type { Game } from '@rosinbook/shared/game';
 import { SUBPROTOCOL, timersOf, type Published } from '@rosinbook/shared/protocol';
 import type { Team } from '@rosinbook/shared/team';

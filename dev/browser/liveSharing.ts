@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { apiUrlBeside } from '../api/address';
 import { createScratchDatabase } from '../api/database';
-import { startDevApi } from '../api/devApi';
 import { spawnPageBuild } from '../api/page';
+import { spawnApi } from '../api/spawnApi';
 import { APP_URL } from './appBuild';
 
 export async function buildPage(): Promise<void> {
@@ -14,6 +14,11 @@ export async function buildPage(): Promise<void> {
 export async function serveLiveSharing(): Promise<() => Promise<void>> {
     const publicUrl = apiUrlBeside(APP_URL);
     const database = await createScratchDatabase();
-    const api = await startDevApi({ databaseUrl: database.url, port: Number(new URL(publicUrl).port), publicUrl, appOrigins: [APP_URL] });
+    const api = await spawnApi({
+        databaseUrl: database.url,
+        port: Number(new URL(publicUrl).port),
+        publicUrl,
+        appOrigins: [APP_URL],
+    });
     return () => api.stop().then(database.drop);
 }

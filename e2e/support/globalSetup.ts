@@ -1,7 +1,12 @@
 import { buildApp, serveApp } from '../../dev/browser/appBuild';
+import { serveLiveSharing } from '../../dev/browser/liveSharing';
 
 export default async function globalSetup() {
+    const stopLiveSharing = await serveLiveSharing();
     await buildApp();
     const server = await serveApp();
-    return () => void server.close();
+    return async () => {
+        server.close();
+        await stopLiveSharing();
+    };
 }
