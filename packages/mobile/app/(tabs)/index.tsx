@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '../../src/screens/recovery/MissingScreen';
+export { LineupScreen as default } from '../../src/screens/lineup/LineupScreen';

@@ -53,9 +53,11 @@ export function toggleSpotLock(lineup: Lineup, playerId: string): Lineup {
     return { ...lineup, lockedSpots };
 }
 
+const unlockedBatters = (lineup: Lineup): string[] => lineup.battingOrder.filter((id) => !isSpotLocked(lineup, id));
+
 /** Locked batters neither move nor give way. */
 export function moveBatter(lineup: Lineup, playerId: string, spot: number): Lineup {
-    const free = lineup.battingOrder.filter((id) => !isSpotLocked(lineup, id));
+    const free = unlockedBatters(lineup);
     const from = free.indexOf(playerId);
     const to = free.findIndex((id) => id === lineup.battingOrder[spot]);
     if (from < 0 || to < 0) return lineup;
@@ -63,9 +65,9 @@ export function moveBatter(lineup: Lineup, playerId: string, spot: number): Line
     return { ...lineup, battingOrder: seatLocked(free, lineup.lockedSpots) };
 }
 
-/** The nearest spot above (-1) or below (1) that the batter can move to. */
-export function neighborSpot(lineup: Lineup, playerId: string, direction: -1 | 1): number | undefined {
-    const free = lineup.battingOrder.filter((id) => !isSpotLocked(lineup, id));
-    const neighbor = free.includes(playerId) ? free[free.indexOf(playerId) + direction] : undefined;
-    return neighbor === undefined ? undefined : lineup.battingOrder.indexOf(neighbor);
+/** Up (-1) or down (1) to the nearest spot that is not locked. The same lineup comes back if there is none. */
+export function stepBatter(lineup: Lineup, playerId: string, direction: -1 | 1): Lineup {
+    const free = unlockedBatters(lineup);
+    const neighbor = free[free.indexOf(playerId) + direction];
+    return neighbor === undefined ? lineup : moveBatter(lineup, playerId, lineup.battingOrder.indexOf(neighbor));
 }

@@ -1,6 +1,6 @@
 import type { Player, Position } from '../roster';
 import { rankCandidates } from './candidates';
-import { benchPlayers, type OrderMode } from './lineup';
+import { presentPlayers, type OrderMode } from './lineup';
 import type { Lineup } from './lineupSchema';
 import { changeLineup } from './reconcile';
 import { moveInSlots, positionOf, type Place } from './slots';
@@ -34,10 +34,16 @@ export function toggleAbsent(lineup: Lineup, roster: readonly Player[], playerId
 
 /** With DH starts with the bench's best fit in that slot. */
 export function setOrderMode(lineup: Lineup, roster: readonly Player[], orderMode: OrderMode): Lineup {
-    const DH = lineup.slots.DH ?? rankCandidates('DH', benchPlayers(lineup, roster))[0]?.player.id;
+    const bench = presentPlayers(lineup, roster).filter(({ id }) => !positionOf(lineup.slots, id));
+    const DH = lineup.slots.DH ?? rankCandidates('DH', bench)[0]?.player.id;
     return changeLineup(lineup, { orderMode, slots: { ...lineup.slots, DH } }, roster);
 }
 
 export function setDhBatsForPitcher(lineup: Lineup, roster: readonly Player[], dhBatsForPitcher: boolean): Lineup {
     return changeLineup(lineup, { dhBatsForPitcher }, roster);
+}
+
+/** A fresh start: those placed next bat in the order they are placed. */
+export function clearField(lineup: Lineup, roster: readonly Player[]): Lineup {
+    return { ...changeLineup(lineup, { slots: {} }, roster), vacatedSpots: [] };
 }

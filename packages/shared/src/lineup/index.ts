@@ -1,10 +1,20 @@
 export * from './autoLineup';
 export { orderReasons, type BattingRole } from './autoOrder';
-export { isSpotLocked, moveBatter, neighborSpot, toggleSpotLock } from './battingOrder';
+export { isSpotLocked, moveBatter, stepBatter, toggleSpotLock } from './battingOrder';
 export { isOutOfPosition, rankCandidates, type Candidate } from './candidates';
 export * from './edits';
 export * from './formations';
-export { benchPlayers, createLineup, openPositions, ORDER_MODES, presentPlayers, type OrderMode } from './lineup';
+export {
+    battersInOrder,
+    createLineup,
+    openPositions,
+    ORDER_MODES,
+    presentPlayers,
+    substitutes,
+    type Batter,
+    type OrderMode,
+} from './lineup';
+export * from './lineupAsText';
 export * from './lineupSchema';
 export { reconcileLineup } from './reconcile';
 export * from './slots';

@@ -26,8 +26,9 @@ export function presentPlayers(lineup: Lineup, roster: readonly Player[]): Playe
     return roster.filter((player) => !player.archived && !lineup.absent.includes(player.id));
 }
 
-export function benchPlayers(lineup: Lineup, roster: readonly Player[]): Player[] {
-    return presentPlayers(lineup, roster).filter((player) => !positionOf(lineup.slots, player.id));
+/** Those present who neither field nor bat. */
+export function substitutes(lineup: Lineup, roster: readonly Player[]): Player[] {
+    return presentPlayers(lineup, roster).filter(({ id }) => !positionOf(lineup.slots, id) && !lineup.battingOrder.includes(id));
 }
 
 export function positionsInUse({ orderMode }: Lineup): readonly Position[] {
@@ -43,4 +44,19 @@ export function battersOf(lineup: Lineup, roster: readonly Player[]): string[] {
     if (lineup.orderMode === 'everyone') return presentPlayers(lineup, roster).map((player) => player.id);
     const pitcherSits = lineup.dhBatsForPitcher && lineup.slots.DH !== undefined;
     return positionsInUse(lineup).flatMap((position) => (position === 'P' && pitcherSits ? [] : (lineup.slots[position] ?? [])));
+}
+
+export interface Batter {
+    player: Player;
+    /** 0 leads off. */
+    spot: number;
+    /** None for someone who bats from the bench. */
+    position?: Position;
+}
+
+export function battersInOrder(lineup: Lineup, roster: readonly Player[]): Batter[] {
+    return lineup.battingOrder.flatMap((id, spot) => {
+        const player = roster.find((candidate) => candidate.id === id);
+        return player ? { player, spot, position: positionOf(lineup.slots, id) } : [];
+    });
 }

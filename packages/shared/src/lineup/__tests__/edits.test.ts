@@ -4,7 +4,7 @@ import {
     lockInTheWay,
     moveBatter,
     movePlayer,
-    neighborSpot,
+    stepBatter,
     reconcileLineup,
     setDhBatsForPitcher,
     setOrderMode,
@@ -85,7 +85,7 @@ describe('a locked spot', () => {
     const locked = toggleSpotLock(full, '1B');
 
     it('stays while others move past it', () => {
-        expect(neighborSpot(locked, '2B', -1)).toBe(1);
+        expect(order(stepBatter(locked, '2B', -1))).toBe('P 2B 1B C 3B SS LF CF RF');
         expect(order(moveBatter(locked, '2B', 0))).toBe('2B P 1B C 3B SS LF CF RF');
         expect(moveBatter(locked, '1B', 0)).toBe(locked);
     });

@@ -1,8 +1,4 @@
 export const lineup = {
-    tabs: {
-        defense: 'Defense',
-        order: 'Batting Order',
-    },
     formation: {
         label: 'Formation',
         shiftLeft: 'Shift Left',
@@ -29,9 +25,9 @@ export const lineup = {
         absent: 'Absent',
     },
     bench: {
-        title: 'Bench',
         empty: 'Everyone is on the field.',
         drop: 'Drop here to bench',
+        list: 'Bench: {{names}}',
     },
     sheet: {
         candidates: 'Best fit first',
@@ -46,13 +42,7 @@ export const lineup = {
     fit: {
         primary: 'Primary',
         secondary: 'Secondary',
-        other: 'Fill-in',
         unavailable: 'Better not here',
-    },
-    skill: {
-        fld: 'FLD',
-        arm: 'ARM',
-        bat: 'BAT',
     },
     move: {
         blocked: '{{name}} is locked at {{position}}.',
@@ -64,12 +54,6 @@ export const lineup = {
         withDH: 'With DH',
         everyone: 'Everyone',
         dhForPitcher: 'DH bats for the pitcher',
-        row: 'Batter {{spot}}: {{name}}',
-        bats: {
-            L: 'Bats L',
-            R: 'Bats R',
-            S: 'Bats S',
-        },
         moveUp: 'Move up',
         moveDown: 'Move down',
         moveTo: 'Move to spot',
@@ -80,10 +64,10 @@ export const lineup = {
         open: 'Still open: {{positions}}',
     },
     reason: {
-        leadoff: 'Gets on and runs: SPD {{spd}}, EYE {{eye}}',
-        contact: 'Makes contact: CON {{con}}',
-        allRound: 'Strong all round: overall {{overall}}',
-        cleanup: 'Drives them in: POW {{pow}}',
+        leadoff: 'Leads off: speed {{spd}}, eye {{eye}}',
+        contact: 'Moves runners: contact {{con}}',
+        allRound: 'All-round bat: overall {{overall}}',
+        cleanup: 'Drives in runs: power {{pow}}',
     },
     actions: {
         auto: 'Auto',
@@ -97,31 +81,21 @@ export const lineup = {
     autoShort: 'Not enough players. Still open: {{positions}}',
     saved: {
         title: 'Lineups',
-        switch: '{{name}}, switch lineup',
+        switch: 'Switch lineup: {{name}}',
         defaultName: 'Lineup {{number}}',
-        copyName: '{{name}} (copy)',
         draft: 'Draft',
         batters_one: '{{count}} batter',
         batters_other: '{{count}} batters',
         new: 'New lineup',
-        name: 'Lineup name',
         saveTitle: 'Save lineup',
         renameTitle: 'Rename lineup',
         duplicateTitle: 'Duplicate lineup',
         upToDate: 'Saved. Later changes are saved as you make them.',
-        deleted: 'Deleted “{{name}}”.',
     },
     export: {
         title: 'Export lineup',
-        standard: 'Standard',
-        story: 'Story 9:16',
-        square: 'Square 1:1',
         copied: 'Lineup copied.',
         copyFailed: 'The lineup could not be copied. Try again.',
     },
-    noPlayers: {
-        title: 'Your diamond is waiting',
-        message: 'Add your players, then fill the field with one tap.',
-        action: 'Add players',
-    },
+    defense: 'Defense',
 };

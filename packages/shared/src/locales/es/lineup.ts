@@ -2,10 +2,6 @@ import type { Translation } from '../../i18n';
 import type { lineup as english } from '../en/lineup';
 
 export const lineup: Translation<typeof english> = {
-    tabs: {
-        defense: 'Defensa',
-        order: 'Orden de bateo',
-    },
     formation: {
         label: 'Formación',
         shiftLeft: 'A la izquierda',
@@ -32,9 +28,9 @@ export const lineup: Translation<typeof english> = {
         absent: 'Ausente',
     },
     bench: {
-        title: 'Banca',
         empty: 'Todos están en el campo.',
         drop: 'Suelta aquí para ir a la banca',
+        list: 'Banca: {{names}}',
     },
     sheet: {
         candidates: 'Los más aptos primero',
@@ -49,13 +45,7 @@ export const lineup: Translation<typeof english> = {
     fit: {
         primary: 'Principal',
         secondary: 'Secundaria',
-        other: 'Improvisado',
         unavailable: 'Mejor evitarlo',
-    },
-    skill: {
-        fld: 'FLD',
-        arm: 'ARM',
-        bat: 'BAT',
     },
     move: {
         blocked: '{{name}} está fijado en {{position}}.',
@@ -67,12 +57,6 @@ export const lineup: Translation<typeof english> = {
         withDH: 'Con BD',
         everyone: 'Todos',
         dhForPitcher: 'El BD batea por el lanzador',
-        row: 'Bateador {{spot}}: {{name}}',
-        bats: {
-            L: 'Zurdo',
-            R: 'Derecho',
-            S: 'Ambidiestro',
-        },
         moveUp: 'Subir',
         moveDown: 'Bajar',
         moveTo: 'Mover al turno',
@@ -83,10 +67,10 @@ export const lineup: Translation<typeof english> = {
         open: 'Sin cubrir: {{positions}}',
     },
     reason: {
-        leadoff: 'Se embasa y corre: SPD {{spd}}, EYE {{eye}}',
-        contact: 'Hace contacto: CON {{con}}',
+        leadoff: 'Abre: velocidad {{spd}}, vista {{eye}}',
+        contact: 'Mueve corredores: contacto {{con}}',
         allRound: 'Muy completo: general {{overall}}',
-        cleanup: 'Impulsa carreras: POW {{pow}}',
+        cleanup: 'Impulsa carreras: poder {{pow}}',
     },
     actions: {
         auto: 'Auto',
@@ -100,31 +84,21 @@ export const lineup: Translation<typeof english> = {
     autoShort: 'Faltan jugadores. Sin cubrir: {{positions}}',
     saved: {
         title: 'Alineaciones',
-        switch: '{{name}}, cambiar de alineación',
+        switch: 'Cambiar de alineación: {{name}}',
         defaultName: 'Alineación {{number}}',
-        copyName: '{{name}} (copia)',
         draft: 'Borrador',
         batters_one: '{{count}} bateador',
         batters_other: '{{count}} bateadores',
         new: 'Nueva alineación',
-        name: 'Nombre de la alineación',
         saveTitle: 'Guardar alineación',
         renameTitle: 'Renombrar alineación',
         duplicateTitle: 'Duplicar alineación',
         upToDate: 'Guardada. Los próximos cambios se guardan solos.',
-        deleted: 'Se eliminó «{{name}}».',
     },
     export: {
         title: 'Exportar alineación',
-        standard: 'Estándar',
-        story: 'Historia 9:16',
-        square: 'Cuadrada 1:1',
         copied: 'Alineación copiada.',
         copyFailed: 'No se pudo copiar la alineación. Inténtalo de nuevo.',
     },
-    noPlayers: {
-        title: 'Tu diamante te espera',
-        message: 'Agrega a tus jugadores y llena el campo con un toque.',
-        action: 'Agregar jugadores',
-    },
+    defense: 'Defensa',
 };

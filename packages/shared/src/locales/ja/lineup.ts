@@ -2,10 +2,6 @@ import type { Translation } from '../../i18n';
 import type { lineup as english } from '../en/lineup';
 
 export const lineup: Translation<typeof english> = {
-    tabs: {
-        defense: '守備',
-        order: '打順',
-    },
     formation: {
         label: '守備隊形',
         shiftLeft: '左シフト',
@@ -31,9 +27,9 @@ export const lineup: Translation<typeof english> = {
         absent: '欠席',
     },
     bench: {
-        title: 'ベンチ',
         empty: '全員が出場しています。',
         drop: 'ここに置くとベンチへ',
+        list: 'ベンチ：{{names}}',
     },
     sheet: {
         candidates: '適性の高い順',
@@ -48,13 +44,7 @@ export const lineup: Translation<typeof english> = {
     fit: {
         primary: 'メイン',
         secondary: 'サブ',
-        other: '代役',
         unavailable: '起用は避ける',
-    },
-    skill: {
-        fld: 'FLD',
-        arm: 'ARM',
-        bat: '打撃',
     },
     move: {
         blocked: '{{name}}は{{position}}に固定されています。',
@@ -66,12 +56,6 @@ export const lineup: Translation<typeof english> = {
         withDH: 'DHあり',
         everyone: '全員',
         dhForPitcher: 'DHが投手の代わりに打つ',
-        row: '{{spot}}番：{{name}}',
-        bats: {
-            L: '左打',
-            R: '右打',
-            S: '両打',
-        },
         moveUp: '上へ',
         moveDown: '下へ',
         moveTo: '打順を移動',
@@ -82,10 +66,10 @@ export const lineup: Translation<typeof english> = {
         open: '空いている守備位置：{{positions}}',
     },
     reason: {
-        leadoff: '出塁して走れる：SPD {{spd}}・EYE {{eye}}',
-        contact: 'ミートがうまい：CON {{con}}',
-        allRound: '総合力が高い：総合 {{overall}}',
-        cleanup: '長打で走者をかえす：POW {{pow}}',
+        leadoff: '出塁役：走力{{spd}}・選球眼{{eye}}',
+        contact: 'つなぎ役：ミート{{con}}',
+        allRound: '万能型：総合{{overall}}',
+        cleanup: '走者をかえす：パワー{{pow}}',
     },
     actions: {
         auto: 'おまかせ',
@@ -99,30 +83,20 @@ export const lineup: Translation<typeof english> = {
     autoShort: '選手が足りません。空き：{{positions}}',
     saved: {
         title: 'オーダー',
-        switch: '{{name}}、オーダーを切り替える',
+        switch: 'オーダーを切り替える：{{name}}',
         defaultName: 'オーダー{{number}}',
-        copyName: '{{name}}のコピー',
         draft: '下書き',
         batters_other: '打者{{count}}人',
         new: '新しいオーダー',
-        name: 'オーダー名',
         saveTitle: 'オーダーを保存',
         renameTitle: 'オーダー名を変更',
         duplicateTitle: 'オーダーを複製',
         upToDate: '保存しました。以降の変更は自動で保存されます。',
-        deleted: '「{{name}}」を削除しました。',
     },
     export: {
         title: 'オーダーを書き出す',
-        standard: '標準',
-        story: 'ストーリー 9:16',
-        square: '正方形 1:1',
         copied: 'オーダーをコピーしました。',
         copyFailed: 'コピーできませんでした。もう一度お試しください。',
     },
-    noPlayers: {
-        title: 'オーダーを組みましょう',
-        message: '選手を追加すれば、ワンタップで守備が決まります。',
-        action: '選手を追加',
-    },
+    defense: '守備',
 };

@@ -2,10 +2,6 @@ import type { Translation } from '../../i18n';
 import type { lineup as english } from '../en/lineup';
 
 export const lineup: Translation<typeof english> = {
-    tabs: {
-        defense: '수비',
-        order: '타순',
-    },
     formation: {
         label: '수비 대형',
         shiftLeft: '좌측 시프트',
@@ -31,9 +27,9 @@ export const lineup: Translation<typeof english> = {
         absent: '결석',
     },
     bench: {
-        title: '벤치',
         empty: '모든 선수가 필드에 있습니다.',
         drop: '여기에 놓으면 벤치로 갑니다',
+        list: '벤치: {{names}}',
     },
     sheet: {
         candidates: '적합한 순',
@@ -48,13 +44,7 @@ export const lineup: Translation<typeof english> = {
     fit: {
         primary: '주 포지션',
         secondary: '부 포지션',
-        other: '임시',
         unavailable: '배치 비추천',
-    },
-    skill: {
-        fld: 'FLD',
-        arm: 'ARM',
-        bat: '타격',
     },
     move: {
         blocked: '{{name}} 선수는 {{position}}에 고정되어 있습니다.',
@@ -66,12 +56,6 @@ export const lineup: Translation<typeof english> = {
         withDH: '지명타자',
         everyone: '전원',
         dhForPitcher: '지명타자가 투수 대신 타격',
-        row: '{{spot}}번 타자: {{name}}',
-        bats: {
-            L: '좌타',
-            R: '우타',
-            S: '양타',
-        },
         moveUp: '위로',
         moveDown: '아래로',
         moveTo: '타순 옮기기',
@@ -82,10 +66,10 @@ export const lineup: Translation<typeof english> = {
         open: '빈 포지션: {{positions}}',
     },
     reason: {
-        leadoff: '출루와 주루: SPD {{spd}}, EYE {{eye}}',
-        contact: '정확한 타격: CON {{con}}',
+        leadoff: '리드오프: 주력 {{spd}}, 선구안 {{eye}}',
+        contact: '진루타: 콘택트 {{con}}',
         allRound: '고른 기량: 종합 {{overall}}',
-        cleanup: '해결사의 장타력: POW {{pow}}',
+        cleanup: '해결사: 파워 {{pow}}',
     },
     actions: {
         auto: '자동',
@@ -99,30 +83,20 @@ export const lineup: Translation<typeof english> = {
     autoShort: '선수가 부족합니다. 빈 포지션: {{positions}}',
     saved: {
         title: '라인업',
-        switch: '{{name}}, 라인업 전환',
+        switch: '라인업 전환: {{name}}',
         defaultName: '라인업 {{number}}',
-        copyName: '{{name}} (사본)',
         draft: '초안',
         batters_other: '타자 {{count}}명',
         new: '새 라인업',
-        name: '라인업 이름',
         saveTitle: '라인업 저장',
         renameTitle: '라인업 이름 변경',
         duplicateTitle: '라인업 복제',
         upToDate: '저장했습니다. 이후 변경 사항은 자동으로 저장됩니다.',
-        deleted: '‘{{name}}’ 라인업을 삭제했습니다.',
     },
     export: {
         title: '라인업 내보내기',
-        standard: '기본',
-        story: '스토리 9:16',
-        square: '정사각형 1:1',
         copied: '라인업을 복사했습니다.',
         copyFailed: '라인업을 복사하지 못했습니다. 다시 시도하세요.',
     },
-    noPlayers: {
-        title: '라인업을 짜 볼까요?',
-        message: '선수를 추가하면 한 번에 필드를 채울 수 있습니다.',
-        action: '선수 추가',
-    },
+    defense: '수비',
 };

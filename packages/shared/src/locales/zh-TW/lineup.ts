@@ -2,10 +2,6 @@ import type { Translation } from '../../i18n';
 import type { lineup as english } from '../en/lineup';
 
 export const lineup: Translation<typeof english> = {
-    tabs: {
-        defense: '守備',
-        order: '打序',
-    },
     formation: {
         label: '守備佈陣',
         shiftLeft: '左移佈陣',
@@ -31,9 +27,9 @@ export const lineup: Translation<typeof english> = {
         absent: '缺席',
     },
     bench: {
-        title: '板凳',
         empty: '所有球員都在場上。',
         drop: '放到這裡移至板凳',
+        list: '板凳：{{names}}',
     },
     sheet: {
         candidates: '依適合度排序',
@@ -48,13 +44,7 @@ export const lineup: Translation<typeof english> = {
     fit: {
         primary: '主要守位',
         secondary: '次要守位',
-        other: '臨時代守',
         unavailable: '不宜擔任',
-    },
-    skill: {
-        fld: 'FLD',
-        arm: 'ARM',
-        bat: '打擊',
     },
     move: {
         blocked: '{{name}} 已鎖定在 {{position}}。',
@@ -66,12 +56,6 @@ export const lineup: Translation<typeof english> = {
         withDH: '指定打擊',
         everyone: '全員',
         dhForPitcher: '指定打擊代替投手打擊',
-        row: '第 {{spot}} 棒：{{name}}',
-        bats: {
-            L: '左打',
-            R: '右打',
-            S: '左右開弓',
-        },
         moveUp: '上移',
         moveDown: '下移',
         moveTo: '移到棒次',
@@ -82,10 +66,10 @@ export const lineup: Translation<typeof english> = {
         open: '尚未安排：{{positions}}',
     },
     reason: {
-        leadoff: '能上壘又能跑：SPD {{spd}}、EYE {{eye}}',
-        contact: '擊球穩定：CON {{con}}',
+        leadoff: '開路先鋒：速度 {{spd}}、選球 {{eye}}',
+        contact: '推進跑者：巧打 {{con}}',
         allRound: '能力全面：綜合 {{overall}}',
-        cleanup: '長打送回跑者：POW {{pow}}',
+        cleanup: '送回跑者：力量 {{pow}}',
     },
     actions: {
         auto: '自動',
@@ -99,30 +83,20 @@ export const lineup: Translation<typeof english> = {
     autoShort: '球員不足，尚未安排：{{positions}}',
     saved: {
         title: '陣容',
-        switch: '{{name}}，切換陣容',
+        switch: '切換陣容：{{name}}',
         defaultName: '陣容 {{number}}',
-        copyName: '{{name}}（副本）',
         draft: '草稿',
         batters_other: '{{count}} 名打者',
         new: '新增陣容',
-        name: '陣容名稱',
         saveTitle: '儲存陣容',
         renameTitle: '重新命名陣容',
         duplicateTitle: '建立陣容副本',
         upToDate: '已儲存，之後的變更會自動儲存。',
-        deleted: '已刪除「{{name}}」。',
     },
     export: {
         title: '匯出陣容',
-        standard: '標準',
-        story: '限時動態 9:16',
-        square: '正方形 1:1',
         copied: '已複製陣容。',
         copyFailed: '無法複製陣容，請再試一次。',
     },
-    noPlayers: {
-        title: '來排第一份陣容吧',
-        message: '新增球員後，點一下就能排好守備。',
-        action: '新增球員',
-    },
+    defense: '守備',
 };

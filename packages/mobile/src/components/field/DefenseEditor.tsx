@@ -1,0 +1,104 @@
+import { FORMATION_POINTS, toPixels } from '@rosinbook/shared/field';
+import { FORMATIONS } from '@rosinbook/shared/lineup';
+import type { Player, Position } from '@rosinbook/shared/roster';
+import { space } from '@rosinbook/shared/theme';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useMeasuredSize, type Size } from '../../hooks/useMeasuredSize';
+import { AppText, Segmented } from '../common';
+import { Bench } from './Bench';
+import { BenchSheet } from './BenchSheet';
+import { shownPositions, type Defense, type DefenseActions } from './defense';
+import { Diamond } from './Diamond';
+import { CarriedToken } from './drag/CarriedToken';
+import { useDragSession } from './drag/useDragSession';
+import { editorLayout, HINT_HEIGHT } from './editorLayout';
+import { PositionSheet } from './PositionSheet';
+
+interface Props extends DefenseActions {
+    defense: Defense;
+}
+
+function SizedEditor({ defense, room, ...actions }: Props & { room: Size }): ReactElement {
+    const { t } = useTranslation();
+    const [openPosition, setOpenPosition] = useState<Position>();
+    const [openPlayer, setOpenPlayer] = useState<Player>();
+    const { formation } = defense;
+    const positions = shownPositions(defense);
+    const hasFormationSwitch = actions.onFormationChange !== undefined;
+
+    const layout = useMemo(() => editorLayout(room, hasFormationSwitch), [room, hasFormationSwitch]);
+    const zones = useMemo(
+        () => ({
+            slots: positions.map((position) => ({ position, ...toPixels(layout.frame, FORMATION_POINTS[formation][position]) })),
+            reach: layout.tokenSize,
+        }),
+        [positions, layout, formation]
+    );
+    const [session, liftedId] = useDragSession(zones, actions.onMove);
+    const { editorRef } = session;
+    const lifted = defense.players.find(({ id }) => id === liftedId);
+    const untouched = formation === 'standard' && Object.keys(defense.slots).length === 0;
+
+    return (
+        <View ref={editorRef} collapsable={false} style={styles.fill}>
+            <ScrollView alwaysBounceVertical={false} style={styles.scroller} contentContainerStyle={styles.content}>
+                {actions.onFormationChange && (
+                    <View style={styles.formations}>
+                        <Segmented
+                            label={t('lineup.formation.label')}
+                            options={FORMATIONS.map((value) => ({ value, label: t(`lineup.formation.${value}`) }))}
+                            value={formation}
+                            onChange={actions.onFormationChange}
+                        />
+                    </View>
+                )}
+                <Diamond
+                    defense={defense}
+                    layout={layout}
+                    slots={zones.slots}
+                    session={session}
+                    lifted={lifted}
+                    onPress={setOpenPosition}
+                />
+                <View aria-live="polite" style={styles.hint}>
+                    <AppText variant="caption" color="muted" align="center">
+                        {t(untouched ? 'lineup.field.start' : `lineup.formationHint.${formation}`)}
+                    </AppText>
+                </View>
+            </ScrollView>
+            <Bench defense={defense} layout={layout} session={session} lifted={lifted} onPress={setOpenPlayer} />
+            {lifted && <CarriedToken player={lifted} uniform={defense.uniform} size={layout.tokenSize} session={session} />}
+            {openPosition && (
+                <PositionSheet
+                    position={openPosition}
+                    defense={defense}
+                    actions={actions}
+                    onClose={() => setOpenPosition(undefined)}
+                />
+            )}
+            {openPlayer && (
+                <BenchSheet player={openPlayer} defense={defense} actions={actions} onClose={() => setOpenPlayer(undefined)} />
+            )}
+        </View>
+    );
+}
+
+/** The diamond and bench, edited by drags or taps. It fills its parent, which must not scroll. */
+export function DefenseEditor(props: Props): ReactElement {
+    const [room, onLayout] = useMeasuredSize();
+    return (
+        <View testID="defense-editor" onLayout={onLayout} style={styles.fill}>
+            {room && <SizedEditor {...props} room={room} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    scroller: { flexGrow: 0 },
+    content: { paddingHorizontal: space.md, paddingTop: space.sm },
+    formations: { marginBottom: space.sm },
+    hint: { minHeight: HINT_HEIGHT, justifyContent: 'center' },
+});

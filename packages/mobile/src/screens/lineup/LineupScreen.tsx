@@ -1,0 +1,65 @@
+import { space } from '@rosinbook/shared/theme';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppBar, Screen, TopTabs } from '../../components/common';
+import { DefensePane } from '../../components/lineup/DefensePane';
+import { LineupActions } from '../../components/lineup/LineupActions';
+import { LineupBar } from '../../components/lineup/LineupBar';
+import { OrderPane } from '../../components/lineup/order/OrderPane';
+import { NoPlayers } from '../../components/team/NoPlayers';
+import { useActiveTeam, useTeamSelector } from '../../hooks/useActiveTeam';
+import { useWideLayout } from '../../hooks/useWideLayout';
+import { selectRoster } from '../../state/players/selectors';
+
+const WIDEST = 1120;
+
+export function LineupScreen(): ReactElement {
+    const { t } = useTranslation();
+    const team = useActiveTeam();
+    const hasPlayers = useTeamSelector(selectRoster).length > 0;
+    const wide = useWideLayout();
+    const [tab, setTab] = useState<'defense' | 'order'>('defense');
+
+    if (!hasPlayers) {
+        return (
+            <Screen>
+                <AppBar title={t('common.tabs.lineup')} subtitle={team.name} />
+                <NoPlayers />
+            </Screen>
+        );
+    }
+
+    const tabs = [
+        { value: 'defense', label: t('lineup.defense') },
+        { value: 'order', label: t('baseball.battingOrder') },
+    ] as const;
+
+    return (
+        <Screen>
+            <LineupBar>
+                {!wide && <TopTabs label={t('common.tabs.lineup')} options={tabs} value={tab} onChange={setTab} />}
+            </LineupBar>
+            <View style={styles.panes}>
+                <View style={[styles.defense, !wide && tab !== 'defense' && styles.hidden]}>
+                    <DefensePane />
+                </View>
+                {(wide || tab === 'order') && (
+                    <View style={[styles.order, wide && styles.beside]}>
+                        <OrderPane />
+                    </View>
+                )}
+            </View>
+            <LineupActions />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    panes: { flex: 1, flexDirection: 'row', width: '100%', maxWidth: WIDEST, alignSelf: 'center' },
+    defense: { flex: 3 },
+    order: { flex: 2 },
+    // The two panes share one gutter.
+    beside: { minWidth: 292, marginLeft: -space.md },
+    hidden: { display: 'none' },
+});
