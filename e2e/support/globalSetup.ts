@@ -1,7 +1,8 @@
 import { buildApp, serveApp } from '../../dev/browser/appBuild';
-import { serveLiveSharing } from '../../dev/browser/liveSharing';
+import { buildPage, serveLiveSharing } from '../../dev/browser/liveSharing';
 
 export default async function globalSetup() {
+    await buildPage();
     const stopLiveSharing = await serveLiveSharing();
     await buildApp();
     const server = await serveApp();

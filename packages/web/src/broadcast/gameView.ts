@@ -1,0 +1,30 @@
+import { foldGame, lineScore, type GameState, type Scoresheet, type Side, type Situation } from '@rosinbook/shared/game';
+import type { BroadcastDetails, BroadcastStatus, WatchedGame } from '@rosinbook/shared/protocol';
+import { brand } from '@rosinbook/shared/theme';
+import { tokenColors, type TokenColors } from '@rosinbook/shared/uniform';
+
+export type Phase = 'live' | 'stopped' | 'suspended' | 'final';
+
+export interface GameView extends Scoresheet, Pick<BroadcastDetails, 'pitchLimit' | 'youtubeId'> {
+    phase: Phase;
+    /** Someone is up. False from the last out, even before the coach ends the game. */
+    inPlay: boolean;
+    now: Situation;
+    teams: Record<Side, { name: string; colors: TokenColors }>;
+}
+
+const OPPONENT_COLORS: TokenColors = { fill: brand.navyGlow, text: brand.onNavy };
+
+function phaseOf(state: GameState, status: BroadcastStatus): Phase {
+    if (state === 'final' || status === 'ended') return 'final';
+    return state === 'suspended' ? state : status;
+}
+
+export function viewOf({ details, journal, status }: WatchedGame): GameView {
+    const { setup, teamName, opponent, uniform, pitchLimit, youtubeId } = details;
+    const { now, state } = foldGame({ setup, journal });
+    const teams = { us: { name: teamName, colors: tokenColors(uniform) }, them: { name: opponent, colors: OPPONENT_COLORS } };
+    const phase = phaseOf(state, status);
+    const inPlay = phase !== 'final' && lineScore({ setup, journal }).current !== undefined;
+    return { setup, journal, phase, inPlay, now, teams, pitchLimit, youtubeId };
+}

@@ -1,0 +1,34 @@
+import { BASE_POINTS, FIELD_VIEWS } from '@rosinbook/shared/field';
+import { playerNames, playerOf } from '@rosinbook/shared/game';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { GameView } from '../../broadcast/gameView';
+import { Ballpark } from '../field/Ballpark';
+import { FieldMark } from '../field/FieldMark';
+
+const BAGS = ['first', 'second', 'third'] as const;
+
+export function Bases({ game: { now, teams } }: { game: GameView }): ReactElement {
+    const { t } = useTranslation();
+    const nameOf = playerNames(now, t);
+    return (
+        <Ballpark view={FIELD_VIEWS.infield} label={t(now.runners.length > 0 ? 'spectator.runners' : 'plays.basesEmpty')}>
+            {now.runners.map(({ base, playerId, trip }) => {
+                const bag = BAGS[base - 1] ?? 'first';
+                const name = nameOf(playerId);
+                return (
+                    <FieldMark
+                        key={trip}
+                        view={FIELD_VIEWS.infield}
+                        point={BASE_POINTS[bag]}
+                        label={t(`plays.standsOn.${bag}`, { name })}
+                        name={name}
+                        number={playerOf(now, playerId)?.number}
+                        colors={teams[now.batting].colors}
+                        textSize={4.4}
+                    />
+                );
+            })}
+        </Ballpark>
+    );
+}
