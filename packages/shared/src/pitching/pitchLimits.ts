@@ -47,3 +47,9 @@ export function followsPreset({ ageGroup, dailyMaximum, restBands }: PitchLimits
 
 export const restDaysFor = (pitches: number, { restBands }: PitchLimits): number =>
     restBands.filter((most) => pitches > most).length;
+
+/** The other bands give way, so that more pitches never mean less rest. */
+export function withRestBand(limits: PitchLimits, days: number, most: number): PitchLimits {
+    const moved = (other: number, index: number): number => (index < days ? Math.min(other, most) : Math.max(other, most));
+    return { ...limits, restBands: limits.restBands.map((other, index) => (index === days ? most : moved(other, index))) };
+}
