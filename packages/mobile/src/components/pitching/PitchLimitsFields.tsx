@@ -19,7 +19,15 @@ const CATCHER_FIGURES = { pitches: PITCHES_THAT_BAR_CATCHING, innings: INNINGS_C
 
 const agesOf = (group: AgeGroup): string => group.replace('-', '–');
 
-function LimitRow({ title, pitches, onChange }: { title: string; pitches: number; onChange: (pitches: number) => void }): ReactElement {
+function LimitRow({
+    title,
+    pitches,
+    onChange,
+}: {
+    title: string;
+    pitches: number;
+    onChange: (pitches: number) => void;
+}): ReactElement {
     const { t } = useTranslation();
     const [isEditing, setEditing] = useState(false);
     const figure = (
@@ -31,7 +39,9 @@ function LimitRow({ title, pitches, onChange }: { title: string; pitches: number
     return (
         <>
             <ListRow title={title} trailing={figure} onPress={() => setEditing(true)} />
-            {isEditing && <PitchesDialog kind="limit" title={title} pitches={pitches} onSubmit={onChange} onClose={() => setEditing(false)} />}
+            {isEditing && (
+                <PitchesDialog kind="limit" title={title} pitches={pitches} onSubmit={onChange} onClose={() => setEditing(false)} />
+            )}
         </>
     );
 }
@@ -42,7 +52,11 @@ function Figures({ limits, onChange }: { limits: PitchLimits; onChange: (limits:
     const withinReach = restBands.filter((_, days) => (restBands[days - 1] ?? 0) < dailyMaximum);
     return (
         <Card rows title={t('pitching.limits.figures')}>
-            <LimitRow title={t('pitching.limits.dailyMaximum')} pitches={dailyMaximum} onChange={(most) => onChange({ ...limits, dailyMaximum: most })} />
+            <LimitRow
+                title={t('pitching.limits.dailyMaximum')}
+                pitches={dailyMaximum}
+                onChange={(most) => onChange({ ...limits, dailyMaximum: most })}
+            />
             {withinReach.map((pitches, days) => (
                 <LimitRow
                     key={days}
@@ -52,7 +66,11 @@ function Figures({ limits, onChange }: { limits: PitchLimits; onChange: (limits:
                 />
             ))}
             {!followsPreset(limits) && (
-                <ListRow icon="restore" title={t('pitching.limits.reset', { ages: agesOf(ageGroup) })} onPress={() => onChange(presetLimits(ageGroup, limits))} />
+                <ListRow
+                    icon="restore"
+                    title={t('pitching.limits.reset', { ages: agesOf(ageGroup) })}
+                    onPress={() => onChange(presetLimits(ageGroup, limits))}
+                />
             )}
         </Card>
     );
@@ -67,7 +85,11 @@ export function PitchLimitsFields({ limits, onChange }: Props): ReactElement {
     const { t } = useTranslation();
     const showSnack = useSnackbar();
     const chosen = limits?.ageGroup ?? 'off';
-    const groups = AGE_GROUPS.map((value) => ({ value, label: agesOf(value), accessibilityLabel: t('pitching.limits.ages', { ages: agesOf(value) }) }));
+    const groups = AGE_GROUPS.map((value) => ({
+        value,
+        label: agesOf(value),
+        accessibilityLabel: t('pitching.limits.ages', { ages: agesOf(value) }),
+    }));
 
     const choose = (group: AgeGroup | 'off'): void => {
         if (group === chosen) return;
@@ -79,7 +101,12 @@ export function PitchLimitsFields({ limits, onChange }: Props): ReactElement {
         <>
             <Card title={t('pitching.limits.title')}>
                 <Labelled label={t('pitching.limits.ageGroup')} hint={t('pitching.limits.hint')}>
-                    <ChoiceChips label={t('pitching.limits.ageGroup')} options={[{ value: 'off', label: t('pitching.limits.off') }, ...groups]} value={chosen} onChange={choose} />
+                    <ChoiceChips
+                        label={t('pitching.limits.ageGroup')}
+                        options={[{ value: 'off', label: t('pitching.limits.off') }, ...groups]}
+                        value={chosen}
+                        onChange={choose}
+                    />
                 </Labelled>
             </Card>
             {limits && (

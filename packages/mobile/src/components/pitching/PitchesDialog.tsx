@@ -24,7 +24,10 @@ interface Props {
 /** Asks for a league's limit, or for a pitcher's true total. */
 export function PitchesDialog({ kind, title, pitches, onSubmit, onClose }: Props): ReactElement {
     const { t } = useTranslation();
-    const { control, handleSubmit } = useForm({ resolver: zodResolver(SCHEMAS[kind]), defaultValues: { pitches: String(pitches) } });
+    const { control, handleSubmit } = useForm({
+        resolver: zodResolver(SCHEMAS[kind]),
+        defaultValues: { pitches: String(pitches) },
+    });
     const submit = handleSubmit((typed) => {
         onClose();
         onSubmit(typed.pitches);
@@ -32,7 +35,15 @@ export function PitchesDialog({ kind, title, pitches, onSubmit, onClose }: Props
 
     return (
         <Dialog title={title} confirmLabel={t('common.save')} onConfirm={submit} onClose={onClose}>
-            <FormTextField control={control} name="pitches" label={t(`pitching.fields.${kind}`)} inputMode="numeric" autoFocus selectTextOnFocus onSubmitEditing={() => void submit()} />
+            <FormTextField
+                control={control}
+                name="pitches"
+                label={t(`pitching.fields.${kind}`)}
+                inputMode="numeric"
+                autoFocus
+                selectTextOnFocus
+                onSubmitEditing={() => void submit()}
+            />
         </Dialog>
     );
 }

@@ -28,18 +28,40 @@ export function GameRulesFields({ rules, onChange }: { rules: GameRules; onChang
                 </Labelled>
             </Card>
             <Card rows>
-                <SwitchRow title={t('rules.runCap.title')} detail={t('rules.runCap.detail')} value={runCap !== undefined} onChange={(on) => change({ runCap: on ? USUAL_RUN_CAP : undefined })} />
+                <SwitchRow
+                    title={t('rules.runCap.title')}
+                    detail={t('rules.runCap.detail')}
+                    value={runCap !== undefined}
+                    onChange={(on) => change({ runCap: on ? USUAL_RUN_CAP : undefined })}
+                />
                 {runCap !== undefined && (
-                    <StepperRow title={t('rules.runCap.runs')} value={runCap} min={1} max={MAX_RULE_RUNS} onChange={(runs) => change({ runCap: runs })} />
+                    <StepperRow
+                        title={t('rules.runCap.runs')}
+                        value={runCap}
+                        min={1}
+                        max={MAX_RULE_RUNS}
+                        onChange={(runs) => change({ runCap: runs })}
+                    />
                 )}
                 {runCap !== undefined && (
-                    <SwitchRow title={t('rules.runCap.open')} detail={t('rules.runCap.openDetail')} value={rules.openLastInning} onChange={(openLastInning) => change({ openLastInning })} />
+                    <SwitchRow
+                        title={t('rules.runCap.open')}
+                        detail={t('rules.runCap.openDetail')}
+                        value={rules.openLastInning}
+                        onChange={(openLastInning) => change({ openLastInning })}
+                    />
                 )}
             </Card>
             <MercyCard margins={rules.mercy} onChange={(mercy) => change({ mercy })} />
             <Card rows title={t('rules.earnedRuns.title')}>
                 {EARNED_RUN_METHODS.map((method) => (
-                    <RadioRow key={method} title={t(`rules.earnedRuns.${method}.title`)} detail={t(`rules.earnedRuns.${method}.detail`)} selected={rules.earnedRuns === method} onPress={() => change({ earnedRuns: method })} />
+                    <RadioRow
+                        key={method}
+                        title={t(`rules.earnedRuns.${method}.title`)}
+                        detail={t(`rules.earnedRuns.${method}.detail`)}
+                        selected={rules.earnedRuns === method}
+                        onPress={() => change({ earnedRuns: method })}
+                    />
                 ))}
             </Card>
         </>

@@ -10,7 +10,11 @@ const USUAL_INNINGS = [6, 7, 9];
 export function InningsField({ value, onChange }: { value: number; onChange: (innings: number) => void }): ReactElement {
     const { t } = useTranslation();
     const label = t('rules.innings');
-    const options = USUAL_INNINGS.map((count) => ({ value: count, label: String(count), accessibilityLabel: t('rules.inningCount', { count }) }));
+    const options = USUAL_INNINGS.map((count) => ({
+        value: count,
+        label: String(count),
+        accessibilityLabel: t('rules.inningCount', { count }),
+    }));
     return (
         <Labelled label={label}>
             <View style={styles.row}>

@@ -14,13 +14,19 @@ const FIGURES = [
 
 export function MercyCard({ margins, onChange }: { margins: MercyRule[]; onChange: (margins: MercyRule[]) => void }): ReactElement {
     const { t } = useTranslation();
-    const next = USUAL_MARGINS.find((usual) => margins.every(({ afterInning }) => afterInning !== usual.afterInning)) ?? FIRST_MARGIN;
+    const next =
+        USUAL_MARGINS.find((usual) => margins.every(({ afterInning }) => afterInning !== usual.afterInning)) ?? FIRST_MARGIN;
     const change = (index: number, changes: Partial<MercyRule>): void =>
         onChange(margins.map((margin, other) => (other === index ? { ...margin, ...changes } : margin)));
 
     return (
         <Card rows>
-            <SwitchRow title={t('rules.mercy.title')} detail={t('rules.mercy.detail')} value={margins.length > 0} onChange={(on) => onChange(on ? [next] : [])} />
+            <SwitchRow
+                title={t('rules.mercy.title')}
+                detail={t('rules.mercy.detail')}
+                value={margins.length > 0}
+                onChange={(on) => onChange(on ? [next] : [])}
+            />
             {margins.map((margin, index) => (
                 <View key={index} style={styles.margin}>
                     {FIGURES.map(({ figure, max }) => (
@@ -28,10 +34,20 @@ export function MercyCard({ margins, onChange }: { margins: MercyRule[]; onChang
                             <AppText variant="label" color="muted" align="center">
                                 {t(`rules.mercy.${figure}`)}
                             </AppText>
-                            <Stepper name={t(`rules.mercy.${figure}`)} value={margin[figure]} min={1} max={max} onChange={(value) => change(index, { [figure]: value })} />
+                            <Stepper
+                                name={t(`rules.mercy.${figure}`)}
+                                value={margin[figure]}
+                                min={1}
+                                max={max}
+                                onChange={(value) => change(index, { [figure]: value })}
+                            />
                         </View>
                     ))}
-                    <IconButton icon="close" label={t('rules.mercy.remove')} onPress={() => onChange(margins.filter((_, other) => other !== index))} />
+                    <IconButton
+                        icon="close"
+                        label={t('rules.mercy.remove')}
+                        onPress={() => onChange(margins.filter((_, other) => other !== index))}
+                    />
                 </View>
             ))}
             {margins.length > 0 && margins.length < MAX_MERCY_RULES && (

@@ -1,8 +1,8 @@
 import { currentPitcher, fieldingSide, foldGame, pitchCountOf, type Game } from '@rosinbook/shared/game';
 import type { Translate } from '@rosinbook/shared/i18n';
 import { armOn, type Arm, type PitchLimits } from '@rosinbook/shared/pitching';
-import { dayOf, type Day } from '@rosinbook/shared/time';
 import { useTranslation } from 'react-i18next';
+import { playingDay } from '../games/playingDay';
 import { useGameTeam } from '../games/useGameTeam';
 import { useAppSelector } from '../hooks';
 import { selectArms } from './selectors';
@@ -18,9 +18,6 @@ export interface PitchLoad {
     note?: string;
     tone: 'primary' | 'warning' | 'out';
 }
-
-/** The day on which the game's next pitch counts. */
-export const playingDay = (game: Game): Day => foldGame(game).resumptions.at(-1)?.day ?? dayOf(game.date);
 
 export const pitchesText = (count: number, atLeast: boolean, t: Translate): string =>
     t(atLeast ? 'pitching.count.atLeast' : 'pitching.count.exact', { count });

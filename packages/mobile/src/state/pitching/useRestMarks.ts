@@ -1,8 +1,9 @@
 import type { Translate } from '@rosinbook/shared/i18n';
 import { INNINGS_CAUGHT_THAT_BAR_PITCHING, PITCHES_THAT_BAR_CATCHING, type Arm } from '@rosinbook/shared/pitching';
-import { toDay, type Day } from '@rosinbook/shared/time';
+import type { Day } from '@rosinbook/shared/time';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
+import { useToday } from '../../components/dates/useToday';
 import { useDateFormat, type FormatDate } from '../../i18n/useDateFormat';
 import { useAppSelector } from '../hooks';
 import { selectArms } from './selectors';
@@ -41,5 +42,6 @@ const sameMarks = (one: RestMarks, other: RestMarks): boolean =>
 export function useRestMarks(teamId: string, day?: Day): RestMarks {
     const { t } = useTranslation();
     const formatDate = useDateFormat();
-    return useAppSelector((state) => marksOf(selectArms(state, teamId, day ?? toDay(new Date())), t, formatDate), sameMarks);
+    const today = useToday();
+    return useAppSelector((state) => marksOf(selectArms(state, teamId, day ?? today), t, formatDate), sameMarks);
 }

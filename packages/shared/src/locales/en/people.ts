@@ -1,1 +1,74 @@
-export const people = {};
+export const people = {
+    title: 'Substitutions',
+    pitcher: {
+        us: 'Change our pitcher',
+        them: 'Change their pitcher',
+        bringIn: 'Bring in',
+        newPitcher: 'New pitcher',
+    },
+    pitchCounts: {
+        title: 'Correct a pitch count',
+        correct: 'Correct',
+        correctFor: 'Correct the count for {{name}}',
+    },
+    spot: {
+        pinchHit: 'Pinch hit for {{name}}',
+        replace: 'Replace {{name}}',
+        newBatter: 'New batter',
+        reentry: 'Re-entry',
+        nobody: 'Nobody is free: everyone here is already in the order or on base.',
+    },
+    runner: {
+        title: 'Run for {{name}}',
+        kind: 'Kind of runner',
+        pinch: {
+            title: 'Pinch runner',
+            detail: 'Replaces {{name}} in the game.',
+        },
+        courtesy: {
+            title: 'Courtesy runner',
+            detail: 'A courtesy runner only runs: {{name}} stays in the game.',
+        },
+        newRunner: 'New runner',
+        lastOut: 'Last batter out',
+    },
+    defense: {
+        title: 'Positions and formation',
+        open: 'Open: {{positions}}',
+    },
+    order: {
+        title: 'Our batting order',
+        detail: 'Substitute, re-enter or reorder',
+        hint: 'Tap the player to replace.',
+        left: 'Has left',
+        reorder: 'Reorder',
+        earlier: 'Move {{name}} up',
+        later: 'Move {{name}} down',
+    },
+    arrival: {
+        title: 'Late arrival',
+        place: 'Where the player goes',
+        order: 'Bats last',
+        bench: 'On the bench',
+        returns: 'Returns to the same spot',
+        newcomer: 'Someone not on the roster',
+        joinsRoster: 'Also joins the roster, so that today’s stats are kept.',
+    },
+    leave: {
+        title: 'A player leaves',
+        named: '{{name}} leaves the game',
+        question: 'What happens when that spot comes up?',
+        skip: 'Skip it, with no out',
+        out: 'Take an out each time',
+        giveTo: 'Or give the spot to',
+    },
+    opponent: {
+        title: 'Their batting order',
+        batters: 'Batters',
+        batterCount_one: '{{count}} batter',
+        batterCount_other: '{{count}} batters',
+        optional: 'Numbers and names are optional.',
+        identify: 'Number and name for {{name}}',
+        remove: 'Remove batter {{slot}}',
+    },
+};

@@ -1,0 +1,1 @@
+export { DefenseScreen as default } from '../../../src/screens/people/DefenseScreen';

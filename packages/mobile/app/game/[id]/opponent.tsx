@@ -1,0 +1,1 @@
+export { OpponentOrderScreen as default } from '../../../src/screens/people/OpponentOrderScreen';

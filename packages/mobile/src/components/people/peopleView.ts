@@ -1,0 +1,25 @@
+import type { Game, NameOf, Side, Situation, SpotId } from '@rosinbook/shared/game';
+import type { BuildEvent } from '../../state/games/thunks';
+
+export type PeopleRequest =
+    | { kind: 'menu' }
+    | { kind: 'batter' }
+    /** The side in the field, unless it names one. */
+    | { kind: 'pitcher'; side?: Side }
+    | { kind: 'runner'; base: number }
+    | { kind: 'spot'; spot: SpotId }
+    | { kind: 'order' }
+    | { kind: 'arrival' }
+    | { kind: 'leave'; playerId?: string }
+    | { kind: 'pitchCounts' };
+
+export interface ViewProps {
+    game: Game;
+    now: Situation;
+    /** The short name. */
+    nameOf: NameOf;
+    open: (request: PeopleRequest) => void;
+    /** Records the events and closes the sheet. */
+    finish: (...events: BuildEvent[]) => void;
+    onClose: () => void;
+}
