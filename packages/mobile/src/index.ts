@@ -1,3 +1,3 @@
-export { createDeviceServices } from './services/createServices';
+export { createDeviceServices, createSharingServices } from './services/createServices';
 export type { Services } from './services/services';
 export { Root } from './shell/Root';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { broadcastIdSchema, youtubeIdSchema } from '../protocol';
-import { idSchema } from '../schema';
+import { idSchema, instantSchema } from '../schema';
 import { NAME_STYLES } from './publicNames';
 
 const seqSchema = z.int().min(0);
@@ -9,6 +9,8 @@ const seqSchema = z.int().min(0);
 export const broadcastRecordSchema = z.object({
     id: idSchema,
     teamId: idSchema,
+    /** The account that published it. */
+    userId: z.string(),
     broadcastId: broadcastIdSchema,
     link: z.string(),
     names: z.enum(NAME_STYLES),
@@ -18,8 +20,8 @@ export const broadcastRecordSchema = z.object({
     /** Set only while out of touch with the server, to count what waits. The server says where to resume. */
     ackedSeq: seqSchema.optional(),
     /** The feed's mark once the server has all of a stopped or ended game, so that launch need not read that game. */
-    settledMark: z.string().optional(),
-    /** Kept until the server has deleted its copy, which may be after the game itself is gone. */
+    settled: z.object({ mark: z.string(), at: instantSchema }).optional(),
+    /** No longer a game's: kept, under an id of its own, until the server has deleted its copy. */
     deleting: z.boolean().optional(),
 });
 
@@ -27,3 +29,5 @@ export type BroadcastRecord = z.infer<typeof broadcastRecordSchema>;
 
 /** What the coach chooses on the share screen. */
 export type BroadcastChoices = Pick<BroadcastRecord, 'names' | 'youtubeId' | 'stoppedAtSeq'>;
+
+export const DEFAULT_CHOICES: BroadcastChoices = { names: 'short' };

@@ -8,7 +8,9 @@ const CHANNEL_FOLDER = /^(@.+|channel|c|user)$/;
 const NOT_IDS = ['live_stream', 'videoseries'];
 
 /** A channel's link holds no video id: the coach has to open the stream and copy its own link. */
-export type YouTubeLink = { id: string } | { problem: 'notAVideo' | 'channel' };
+export type YouTubeProblem = 'notAVideo' | 'channel';
+
+type YouTubeLink = { id: string } | { problem: YouTubeProblem };
 
 function urlOf(typed: string): URL | undefined {
     const text = typed.normalize('NFKC').trim();

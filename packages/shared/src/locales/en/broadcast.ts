@@ -67,13 +67,14 @@ export const broadcast = {
         notOwner: 'This game was shared from another Google account. Sign in with that one, or start a new link.',
         overLimit: 'The server’s limit has been reached, on a game’s length or on games shared. Scoring carries on as usual.',
         invalid: 'The server didn’t accept this game. Update Rosinbook and try again.',
+        noPrompt: 'Google’s sign-in page didn’t open. Allow pop-ups in your browser, then try again.',
     },
     newLink: 'Start a new link',
     delete: {
         action: 'Delete broadcast',
         title: 'Delete this broadcast?',
-        body: 'The link stops working for everyone. The game stays on this phone.',
-        pending: 'The old page will be deleted as soon as this phone is online and signed in.',
+        body: 'The link stops working for everyone as soon as this phone is online. The game stays on this phone.',
+        pending: 'A deleted broadcast stays visible until this phone is online and signed in to the account that shared it.',
     },
     account: {
         title: 'Live sharing',
@@ -89,4 +90,6 @@ export const broadcast = {
         title: '{{team}} vs {{opponent}}',
         description: 'Follow the score, the plays and the box score. No app needed.',
     },
+    cheers_one: '{{count}} cheer',
+    cheers_other: '{{count}} cheers',
 };

@@ -7,14 +7,14 @@ export const broadcast: Translation<typeof english> = {
     goLiveAgain: 'Volver a transmitir',
     stop: 'Detener transmisión',
     intro: {
-        title: 'Que la familia siga el partido',
+        title: 'Que la familia siga el juego',
         body: 'Escanean un código y ven cada jugada en su teléfono, sin app y sin cuenta.',
     },
     privacy:
         'Cualquiera con el enlace puede verlo. Las fotos, valoraciones y notas se quedan en este teléfono. La página se borra {{days}} días después de la última jugada.',
     signIn: {
         button: 'Iniciar sesión con Google',
-        why: 'Al iniciar sesión, solo tú puedes cambiar la página de este partido.',
+        why: 'Al iniciar sesión, solo tú puedes cambiar la página de este juego.',
         again: 'Inicia sesión para seguir compartiendo. Tus jugadas están guardadas en este teléfono y se enviarán en orden.',
         backToApp: 'Volver a Rosinbook',
     },
@@ -32,8 +32,8 @@ export const broadcast: Translation<typeof english> = {
         channel: 'Es el enlace de un canal. Abre el directo en YouTube, toca Compartir y pega ese enlace.',
     },
     link: {
-        qrCode: 'Código QR del enlace del partido',
-        scan: 'Escanea para seguir el partido',
+        qrCode: 'Código QR del enlace del juego',
+        scan: 'Escanea para seguir el juego',
         copy: 'Copiar',
         copied: 'Enlace copiado',
         notCopied: 'No se pudo copiar el enlace. Selecciónalo bajo el código y cópialo.',
@@ -61,36 +61,39 @@ export const broadcast: Translation<typeof english> = {
     },
     notes: {
         offline: 'Sigue anotando. Cada jugada se enviará, en orden, cuando vuelva la conexión.',
-        stopped: 'El público ve el partido como estaba al detenerlo. El enlace será el mismo cuando vuelvas a transmitir.',
+        stopped: 'El público ve el juego como estaba al detenerlo. El enlace será el mismo cuando vuelvas a transmitir.',
     },
     problems: {
         unreachable: 'No se pudo conectar. Revisa tu conexión e inténtalo de nuevo.',
         notSetUp: 'Esta copia de Rosinbook no tiene un servidor de transmisión configurado.',
         signedOut: 'No se aceptó tu sesión. Iníciala de nuevo.',
-        notOwner: 'Este partido se compartió desde otra cuenta de Google. Inicia sesión con ella o crea un enlace nuevo.',
-        overLimit:
-            'Se alcanzó el límite del servidor, por duración del partido o por partidos compartidos. Puedes seguir anotando.',
-        invalid: 'El servidor no aceptó este partido. Actualiza Rosinbook e inténtalo de nuevo.',
+        notOwner: 'Este juego se compartió desde otra cuenta de Google. Inicia sesión con ella o crea un enlace nuevo.',
+        overLimit: 'Se alcanzó el límite del servidor, por duración del juego o por juegos compartidos. Puedes seguir anotando.',
+        invalid: 'El servidor no aceptó este juego. Actualiza Rosinbook e inténtalo de nuevo.',
+        noPrompt: 'No se abrió la página de Google. Permite las ventanas emergentes en tu navegador e inténtalo de nuevo.',
     },
     newLink: 'Crear un enlace nuevo',
     delete: {
         action: 'Eliminar transmisión',
         title: '¿Eliminar esta transmisión?',
-        body: 'El enlace dejará de funcionar para todos. El partido se queda en este teléfono.',
-        pending: 'La página anterior se borrará en cuanto este teléfono tenga conexión y sesión iniciada.',
+        body: 'El enlace dejará de funcionar para todos en cuanto este teléfono tenga conexión. El juego se queda en este teléfono.',
+        pending:
+            'Una transmisión eliminada sigue visible hasta que este teléfono tenga conexión y sesión en la cuenta que la compartió.',
     },
     account: {
         title: 'Transmisión en vivo',
         signedIn: 'Sesión iniciada con Google',
-        onlyToShare: 'Solo hace falta para transmitir un partido',
+        onlyToShare: 'Solo hace falta para transmitir un juego',
         signOut: 'Cerrar sesión',
         delete: 'Eliminar cuenta',
         deleteTitle: '¿Eliminar tu cuenta de transmisión?',
-        deleteBody: 'Todos los enlaces que compartiste dejarán de funcionar. Tus equipos y partidos se quedan en este teléfono.',
+        deleteBody: 'Todos los enlaces que compartiste dejarán de funcionar. Tus equipos y juegos se quedan en este teléfono.',
         deleted: 'Cuenta eliminada',
     },
     preview: {
         title: '{{team}} vs. {{opponent}}',
         description: 'Sigue el marcador, las jugadas y las estadísticas. No necesitas una app.',
     },
+    cheers_one: '{{count}} porra',
+    cheers_other: '{{count}} porras',
 };

@@ -69,13 +69,14 @@ export const broadcast: Translation<typeof english> = {
             'この試合は別の Google アカウントで共有されました。そのアカウントでログインするか、新しいリンクを作成してください。',
         overLimit: '試合の長さ、または共有した試合数がサーバーの上限に達しました。記録はそのまま続けられます。',
         invalid: 'サーバーがこの試合を受け付けませんでした。Rosinbook を更新して、もう一度お試しください。',
+        noPrompt: 'Google のログイン画面を開けませんでした。ブラウザでポップアップを許可して、もう一度お試しください。',
     },
     newLink: '新しいリンクを作成',
     delete: {
         action: '配信を削除',
         title: 'この配信を削除しますか？',
-        body: 'リンクは誰も開けなくなります。試合はこの端末に残ります。',
-        pending: 'この端末がオンラインでログイン中になり次第、以前のページを削除します。',
+        body: 'この端末がオンラインになり次第、リンクは誰も開けなくなります。試合はこの端末に残ります。',
+        pending: '削除した配信は、この端末がオンラインになり、共有したアカウントでログインするまで表示されたままです。',
     },
     account: {
         title: 'ライブ共有',
@@ -91,4 +92,5 @@ export const broadcast: Translation<typeof english> = {
         title: '{{team}} 対 {{opponent}}',
         description: 'スコア・試合経過・成績をアプリなしで見られます。',
     },
+    cheers_other: '応援 {{count}}件',
 };

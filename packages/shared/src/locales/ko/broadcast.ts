@@ -68,13 +68,14 @@ export const broadcast: Translation<typeof english> = {
         notOwner: '이 경기는 다른 Google 계정으로 공유됐어요. 그 계정으로 로그인하거나 새 링크를 만드세요.',
         overLimit: '경기 길이 또는 공유한 경기 수가 서버 한도에 도달했어요. 기록은 평소처럼 계속할 수 있어요.',
         invalid: '서버가 이 경기를 받지 않았어요. Rosinbook을 업데이트하고 다시 시도하세요.',
+        noPrompt: 'Google 로그인 페이지가 열리지 않았어요. 브라우저에서 팝업을 허용하고 다시 시도하세요.',
     },
     newLink: '새 링크 만들기',
     delete: {
         action: '중계 삭제',
         title: '이 중계를 삭제할까요?',
-        body: '링크가 더 이상 열리지 않아요. 경기는 이 휴대폰에 남아요.',
-        pending: '이 휴대폰이 온라인이고 로그인되어 있으면 이전 페이지가 바로 삭제돼요.',
+        body: '이 휴대폰이 온라인이 되는 즉시 링크가 열리지 않게 돼요. 경기는 이 휴대폰에 남아요.',
+        pending: '삭제한 중계는 이 휴대폰이 온라인이고 공유한 계정으로 로그인할 때까지 계속 보여요.',
     },
     account: {
         title: '실시간 공유',
@@ -90,4 +91,5 @@ export const broadcast: Translation<typeof english> = {
         title: '{{team}} vs {{opponent}}',
         description: '점수, 플레이, 기록을 앱 없이 확인하세요.',
     },
+    cheers_other: '응원 {{count}}번',
 };

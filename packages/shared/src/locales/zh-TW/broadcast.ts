@@ -67,13 +67,14 @@ export const broadcast: Translation<typeof english> = {
         notOwner: '這場比賽是用另一個 Google 帳戶分享的。請改用該帳戶登入，或建立新連結。',
         overLimit: '比賽長度或分享場數已達伺服器上限。仍可照常記錄。',
         invalid: '伺服器未接受這場比賽。請更新 Rosinbook 後再試一次。',
+        noPrompt: '無法開啟 Google 登入頁面。請在瀏覽器允許彈出式視窗後再試一次。',
     },
     newLink: '建立新連結',
     delete: {
         action: '刪除轉播',
         title: '要刪除這場轉播嗎？',
-        body: '連結將對所有人失效。比賽仍會保留在這支手機。',
-        pending: '這支手機連上網路並登入後，就會刪除舊頁面。',
+        body: '這支手機一連上網路，連結就會對所有人失效。比賽仍會保留在這支手機。',
+        pending: '已刪除的轉播仍可觀看，直到這支手機連上網路並登入當初分享的帳戶。',
     },
     account: {
         title: '即時分享',
@@ -89,4 +90,5 @@ export const broadcast: Translation<typeof english> = {
         title: '{{team}} 對 {{opponent}}',
         description: '不用 App，即可查看比分、賽況與攻守紀錄。',
     },
+    cheers_other: '{{count}} 次加油',
 };

@@ -1,0 +1,1 @@
+export { keepReturnLinkFromRouter as redirectSystemPath } from '../src/services/signIn/returnLink';

@@ -1,0 +1,1 @@
+export { BroadcastScreen as default } from '../../../src/screens/broadcast/BroadcastScreen';

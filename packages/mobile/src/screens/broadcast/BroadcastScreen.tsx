@@ -1,0 +1,88 @@
+import { DEFAULT_CHOICES, type BroadcastChoices } from '@rosinbook/shared/broadcast';
+import type { Game } from '@rosinbook/shared/game';
+import { RETENTION_DAYS, type YouTubeProblem } from '@rosinbook/shared/protocol';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoicesCard } from '../../components/broadcast/ChoicesCard';
+import { IntroCard } from '../../components/broadcast/IntroCard';
+import { LinkCard } from '../../components/broadcast/LinkCard';
+import { SharingFooter } from '../../components/broadcast/SharingFooter';
+import { SharingNotices } from '../../components/broadcast/SharingNotices';
+import { AppBar, AppBarAction, Columns, Loading, Notice, Screen, ScrollBody } from '../../components/common';
+import { useAsk } from '../../hooks/useMessages';
+import { broadcastChanged, broadcastDeleted } from '../../state/broadcasts/broadcastsSlice';
+import { useGameTeam } from '../../state/games/useGameTeam';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { GameRoute } from '../games/GameRoute';
+
+function Broadcast({ game }: { game: Game }): ReactElement {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const ask = useAsk();
+    const { id, opponent, setup } = game;
+    const title = t('broadcast.preview.title', { team: useGameTeam(game).name, opponent });
+    const record = useAppSelector(({ broadcasts }) => broadcasts.records[id]);
+    // The choices are already on their way, so the form steps aside rather than take changes that would be lost.
+    const isPublishing =
+        useAppSelector(({ broadcasts }) => broadcasts.activity[id]?.publishing || broadcasts.account.busy) && !record;
+    const [draft, setDraft] = useState<BroadcastChoices>(
+        record ? { names: record.names, youtubeId: record.youtubeId } : DEFAULT_CHOICES
+    );
+    const [linkProblem, setLinkProblem] = useState<YouTubeProblem>();
+
+    function choose(change: Partial<BroadcastChoices>): void {
+        setDraft({ ...draft, ...change });
+        dispatch(broadcastChanged({ id, ...change }));
+    }
+
+    async function confirmDeletion(): Promise<void> {
+        const question = { title: t('broadcast.delete.title'), message: t('broadcast.delete.body') };
+        if (await ask({ ...question, confirmLabel: t('common.delete'), destructive: true })) dispatch(broadcastDeleted(id));
+    }
+
+    const invitation = (
+        <>
+            <SharingNotices gameId={id} />
+            {record ? <LinkCard gameId={id} link={record.link} title={title} /> : <IntroCard />}
+        </>
+    );
+    const choices = (
+        <>
+            <ChoicesCard
+                choices={record ?? draft}
+                example={setup.us.players[0]}
+                linkProblem={linkProblem}
+                onChange={choose}
+                onLinkProblem={setLinkProblem}
+            />
+            <Notice icon="shield-lock-outline" message={t('broadcast.privacy', { days: RETENTION_DAYS })} />
+        </>
+    );
+
+    return (
+        <Screen>
+            <AppBar
+                back
+                title={t('broadcast.title')}
+                subtitle={title}
+                actions={
+                    record && <AppBarAction icon="delete-outline" label={t('broadcast.delete.action')} onPress={confirmDeletion} />
+                }
+            />
+            {isPublishing ? (
+                <Loading />
+            ) : (
+                <>
+                    <ScrollBody>
+                        <Columns left={invitation} right={choices} />
+                    </ScrollBody>
+                    <SharingFooter game={game} choices={linkProblem ? undefined : draft} />
+                </>
+            )}
+        </Screen>
+    );
+}
+
+export function BroadcastScreen(): ReactElement {
+    return <GameRoute>{(game) => <Broadcast game={game} />}</GameRoute>;
+}
