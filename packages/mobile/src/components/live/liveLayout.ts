@@ -1,0 +1,61 @@
+import { space, TOUCH_TARGET } from '@rosinbook/shared/theme';
+import { clamp } from 'react-native-reanimated';
+import type { Size } from '../../hooks/useMeasuredSize';
+
+export const KEY_ROWS = 4;
+/** Keys and chips are drawn this far inside their touch targets, which meet, so no tap falls between two. */
+export const CELL_INSET = 2;
+/** The panel's border and padding, on each side. */
+export const PANEL_EDGE = 6;
+
+/** Below this, as in half of a split screen, the whole screen scrolls. */
+export const LEAST_HEIGHT = 496;
+
+const FULL_HEADER_FROM = 720;
+const HEADER_HEIGHT = { compact: 106, full: 176, wide: 60 };
+const FIELD_HEIGHT = { least: 104, plain: 130, roomy: 184 };
+
+/** Depends on the window alone and never on the game, which is why no key moves. */
+export interface LiveLayout {
+    kind: keyof typeof HEADER_HEIGHT;
+    gap: number;
+    /** Of the panel and the keys. */
+    width: number;
+    keyHeight: number;
+    /** Rows of chips under the panel's sentence. */
+    panelRows: number;
+    rowHeight: number;
+    /** Of the batter's card, and of the pitcher's. */
+    cardHeight: number;
+    /** The two cards stand side by side, and so do the field and the log. */
+    landscape?: boolean;
+}
+
+export const panelHeight = (rows: number, rowHeight: number): number => (rows + 1) * rowHeight + 2 * PANEL_EDGE;
+
+function phoneLayout({ width, height }: Size): LiveLayout {
+    const kind = height < FULL_HEADER_FROM ? 'compact' : 'full';
+    const gap = height < 600 ? space.xs : space.sm;
+    const rowHeight = kind === 'compact' ? TOUCH_TARGET : TOUCH_TARGET + 2;
+    const roomForField = (rows: number): number =>
+        height - HEADER_HEIGHT[kind] - panelHeight(rows, rowHeight) - KEY_ROWS * TOUCH_TARGET - 4 * gap + 2 * CELL_INSET;
+    const panelRows = 1 + Number(roomForField(2) >= FIELD_HEIGHT.least) + Number(roomForField(3) >= FIELD_HEIGHT.roomy);
+    const keyGrowth = clamp(Math.floor((roomForField(panelRows) - FIELD_HEIGHT.plain) / 10), 0, 20);
+    const cardHeight = (roomForField(panelRows) - KEY_ROWS * keyGrowth - gap) / 2;
+    return { kind, gap, width: width - 2 * gap, keyHeight: TOUCH_TARGET + keyGrowth, panelRows, rowHeight, cardHeight };
+}
+
+function wideLayout({ width, height }: Size): LiveLayout {
+    const [gap, rowHeight] = [space.md, 52];
+    const landscape = width > height;
+    const keyHeight = clamp(Math.round(height / 12), TOUCH_TARGET, 88);
+    const aboveKeys = height - HEADER_HEIGHT.wide - KEY_ROWS * keyHeight - 4 * gap + 2 * CELL_INSET;
+    const panelRows = clamp(Math.floor((aboveKeys * (landscape ? 0.76 : 0.62)) / rowHeight) - 1, 2, 8);
+    const forCards = aboveKeys - panelHeight(panelRows, rowHeight);
+    const cardHeight = landscape ? forCards : (forCards - gap) / 2;
+    const columnWidth = clamp(width * (landscape ? 0.42 : 0.5), 312, 560);
+    return { kind: 'wide', gap, width: columnWidth, keyHeight, panelRows, rowHeight, cardHeight, landscape };
+}
+
+/** Shares out the room between the status bar and the home bar. */
+export const liveLayout = (room: Size, wide: boolean): LiveLayout => (wide ? wideLayout(room) : phoneLayout(room));

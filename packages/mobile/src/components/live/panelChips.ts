@@ -1,0 +1,50 @@
+import type { Choice, JournalEvent, PlayPanel, RunnerRow } from '@rosinbook/shared/game';
+import type { Translate } from '@rosinbook/shared/i18n';
+import { rowsToShow } from './ChipGrid';
+import type { LiveLayout } from './liveLayout';
+import type { ChipSpec } from './PanelChip';
+import { markedRunners, movableRunners, shareRows, type SectionRows } from './panelPlan';
+
+export interface PanelChips {
+    variants: ChipSpec[];
+    /** For the latest error on the play. */
+    fielders: ChipSpec[];
+    basesOf: (runner: RunnerRow) => ChipSpec[];
+    marksOf: (runner: RunnerRow) => ChipSpec[];
+    rows: SectionRows;
+}
+
+/** A play's choices as chips, and the rows that each kind gets out of `rows`. */
+export function panelChips(
+    panel: PlayPanel,
+    rows: number,
+    layout: LiveLayout,
+    t: Translate,
+    onChoose: (event: JournalEvent) => void
+): PanelChips {
+    const chip = (group: string, role: ChipSpec['role'], label: string, { id, selected, event }: Choice<string>): ChipSpec => ({
+        id: `${group}-${id}`,
+        label,
+        role,
+        selected,
+        onPress: () => (role === 'radio' && selected) || onChoose(event),
+    });
+    const worded = (group: string, role: ChipSpec['role'], choices: Choice[]): ChipSpec[] =>
+        choices.map((choice) => chip(group, role, t(`plays.choices.${choice.id}`), choice));
+
+    const variants = worded('variant', 'checkbox', panel.variants);
+    const fielders = (panel.fielders.at(-1) ?? []).map((choice) => chip('fielder', 'checkbox', choice.id, choice));
+    const wanted = {
+        variants: rowsToShow(variants, layout),
+        fielders: rowsToShow(fielders, layout),
+        bases: movableRunners(panel).length,
+        marks: markedRunners(panel).length,
+    };
+    return {
+        variants,
+        fielders,
+        basesOf: ({ from, bases }) => worded(`base-${from}`, 'radio', bases),
+        marksOf: ({ from, marks }) => worded(`mark-${from}`, 'checkbox', marks),
+        rows: shareRows(panel, wanted, rows),
+    };
+}

@@ -1,0 +1,124 @@
+import {
+    END_GAME,
+    foldGame,
+    lastPlayPanel,
+    REDO,
+    runnerOn,
+    UNDO,
+    type Game,
+    type JournalEvent,
+    type Refusal,
+    type Runner,
+} from '@rosinbook/shared/game';
+import { router } from 'expo-router';
+import { useMemo, useState, type Dispatch, type SetStateAction } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAsk } from '../../hooks/useMessages';
+import { haptics } from '../../services/haptics';
+import { recordInGame, type BuildEvent } from '../../state/games/thunks';
+import { useAppStore } from '../../state/hooks';
+import { pressScoringKey, scoreInGame } from '../../state/live/thunks';
+import type { PadKey } from './Keypad';
+import type { SheetRequest } from './LiveSheet';
+
+/** They keep their identity for the whole game, so that a tap redraws no key. */
+export interface ScorerActions {
+    pressKey: (key: PadKey) => void;
+    record: (source: JournalEvent | BuildEvent) => void;
+    adjust: (event: JournalEvent) => void;
+    undo: () => void;
+    redo: () => void;
+    endGame: () => void;
+    tapRunner: (runner: Runner) => void;
+    closeRunner: () => void;
+    chooseRunner: (from: number) => void;
+    openSheet: (request: SheetRequest) => void;
+    closeSheet: () => void;
+}
+
+export interface Scorer {
+    refusal?: Refusal;
+    /** Whose menu the panel shows. */
+    tappedRunner?: Runner;
+    /** Whose bases a shared row shows: the base that he started the last play from. */
+    chosenFrom?: number;
+    sheet?: SheetRequest;
+    actions: ScorerActions;
+}
+
+/** State that is forgotten as soon as `moment` changes. */
+function useStateDuring<Value>(moment: unknown): [Value | undefined, Dispatch<SetStateAction<Value | undefined>>] {
+    const [value, setValue] = useState<Value>();
+    const [seen, setSeen] = useState(moment);
+    if (seen !== moment) {
+        setSeen(moment);
+        setValue(undefined);
+    }
+    return [value, setValue];
+}
+
+const PITCH_KEYS = new Set<PadKey>(['ball', 'strike', 'foul']);
+
+/** What the scorer can do, and the little that the screen remembers besides the game. */
+export function useScorer(game: Game): Scorer {
+    const { t } = useTranslation();
+    const store = useAppStore();
+    const ask = useAsk();
+    const { now, steps } = foldGame(game);
+    const [refusal, setRefusal] = useStateDuring<Refusal>(game.journal);
+    const [tappedBase, setTappedBase] = useStateDuring<number>(game.journal);
+    const [chosenFrom, setChosenFrom] = useStateDuring<number>(steps.at(-1)?.id);
+    const [sheet, setSheet] = useState<SheetRequest>();
+    const gameId = game.id;
+
+    const actions = useMemo((): ScorerActions => {
+        const record: ScorerActions['record'] = (source) => {
+            store.dispatch(scoreInGame(gameId, source));
+            haptics.confirm();
+        };
+        const adjust: ScorerActions['adjust'] = (event) => {
+            store.dispatch(recordInGame(gameId, event));
+            haptics.select();
+        };
+        const skipHalf = async (event: JournalEvent): Promise<void> => {
+            const question = { title: t('live.skipHalf.title'), message: t('live.skipHalf.message') };
+            if (await ask({ ...question, confirmLabel: t('live.skipHalf.confirm') })) record(event);
+        };
+
+        return {
+            record,
+            adjust,
+            pressKey: (key) => {
+                if (key === 'sub' || key === 'more') return setSheet(key === 'sub' ? { kind: 'menu' } : { kind: 'more' });
+                const press = store.dispatch(pressScoringKey(gameId, key));
+                if (press?.refusal) {
+                    setRefusal(press.refusal);
+                    setTappedBase(undefined);
+                    haptics.warn();
+                } else if (press?.askFirst) void skipHalf(press.event);
+                else if (PITCH_KEYS.has(key)) haptics.tap();
+                else haptics.confirm();
+            },
+            undo: () => adjust(UNDO),
+            redo: () => adjust(REDO),
+            endGame: () => {
+                store.dispatch(recordInGame(gameId, END_GAME));
+                haptics.succeed();
+                router.replace(`/game/${gameId}/ratings`);
+            },
+            tapRunner: ({ base, playerId }) => {
+                const latest = store.getState().games.records[gameId];
+                if (!latest || latest.state === 'final') return setRefusal('gameOver');
+                setTappedBase((open) => (open === base ? undefined : base));
+                setChosenFrom(lastPlayPanel(latest)?.runners.find((runner) => runner.playerId === playerId)?.from);
+                haptics.select();
+            },
+            closeRunner: () => setTappedBase(undefined),
+            chooseRunner: setChosenFrom,
+            openSheet: setSheet,
+            closeSheet: () => setSheet(undefined),
+        };
+    }, [ask, gameId, setChosenFrom, setRefusal, setTappedBase, store, t]);
+
+    return { refusal, tappedRunner: tappedBase ? runnerOn(now, tappedBase) : undefined, chosenFrom, sheet, actions };
+}
