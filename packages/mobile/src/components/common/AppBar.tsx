@@ -15,13 +15,15 @@ interface Props extends PropsWithChildren {
     /** Stands in place of the title. */
     center?: ReactNode;
     back?: boolean;
+    /** No taller than its buttons. */
+    dense?: boolean;
     /** Turns the title into a switcher. */
     titleAction?: { label: string; onPress: () => void };
     actions?: ReactNode;
 }
 
 /** The navy bar. Its children (tabs, a scoreboard) go under the title, on the same ground. */
-export function AppBar({ title, subtitle, center, back, titleAction, actions, children }: Props): ReactElement {
+export function AppBar({ title, subtitle, center, back, dense, titleAction, actions, children }: Props): ReactElement {
     const { t } = useTranslation();
     const { top } = useSafeAreaInsets();
     const titles = title !== undefined && (
@@ -49,7 +51,7 @@ export function AppBar({ title, subtitle, center, back, titleAction, actions, ch
 
     return (
         <View style={[styles.bar, { paddingTop: top }]}>
-            <View style={[styles.row, !back && styles.rowWithoutBack]}>
+            <View style={[styles.row, dense && styles.denseRow, !back && styles.rowWithoutBack]}>
                 {back && <AppBarAction icon="arrow-left" label={t('common.back')} onPress={goBack} />}
                 {titleAction ? (
                     <Touchable aria-label={titleAction.label} onPress={() => titleAction.onPress()} style={styles.center}>
@@ -72,6 +74,7 @@ export function AppBarAction(props: Omit<IconButtonProps, 'color'>): ReactElemen
 const styles = StyleSheet.create({
     bar: { backgroundColor: brand.navy },
     row: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+    denseRow: { minHeight: TOUCH_TARGET },
     rowWithoutBack: { paddingLeft: space.md },
     center: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.xs },
     titleRow: { flexDirection: 'row', alignItems: 'center' },
