@@ -8,6 +8,7 @@ const TRANSFORMED_LIBRARIES = [
     '@reduxjs',
     'standard-navigation',
     'color',
+    'reanimated-color-picker',
     'immer',
     'react-redux',
     'd3-',

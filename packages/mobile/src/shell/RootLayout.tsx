@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { CrashScreen } from '../screens/recovery/CrashScreen';
+import { useLiveSharing } from '../state/broadcasts/useLiveSharing';
 import { useAppSelector } from '../state/hooks';
 import { selectHasTeam } from '../state/teams/selectors';
 import { StorageBanner } from './StorageBanner';
@@ -13,5 +14,6 @@ function Screens(): ReactElement {
 }
 
 export function RootLayout(): ReactElement {
+    useLiveSharing();
     return <StorageBanner>{useAppSelector(selectHasTeam) ? <Screens /> : <OnboardingScreen />}</StorageBanner>;
 }

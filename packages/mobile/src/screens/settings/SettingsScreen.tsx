@@ -3,6 +3,7 @@ import { THEME_CHOICES } from '@rosinbook/shared/storage';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountCard } from '../../components/broadcast/AccountCard';
 import { AppBar, Card, Columns, ListRow, Logo, RadioRow, Screen, ScrollBody, Segmented } from '../../components/common';
 import { UnreadableCard } from '../../components/settings/UnreadableCard';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -39,6 +40,7 @@ export function SettingsScreen(): ReactElement {
     );
     const data = (
         <>
+            <AccountCard />
             <UnreadableCard />
             <Card rows>
                 <ListRow
