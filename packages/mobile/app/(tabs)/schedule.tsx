@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '../../src/screens/recovery/MissingScreen';
+export { ScheduleScreen as default } from '../../src/screens/schedule/ScheduleScreen';

@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '../../src/screens/recovery/MissingScreen';
+export { StatsScreen as default } from '../../src/screens/stats/StatsScreen';

@@ -40,9 +40,8 @@ function gamesByPlayer(games: readonly GameSummary[]): [string, PlayerGame[]][] 
 }
 
 function battingOf(games: PlayerGame[]): BattingTotals | undefined {
-    const lines = games.flatMap(({ batting }) => batting ?? []);
-    const g = games.filter(({ played }) => played).length;
-    return g + lines.length > 0 ? { ...sumBatting(lines), g } : undefined;
+    const line = { ...sumBatting(games.flatMap(({ batting }) => batting ?? [])), g: games.filter(({ played }) => played).length };
+    return Object.values(line).some((figure) => figure > 0) ? line : undefined;
 }
 
 function pitchingOf(games: PlayerGame[]): PitchingTotals | undefined {

@@ -1,8 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ScheduleEvent } from '@rosinbook/shared/schedule';
+import type { Day } from '@rosinbook/shared/time';
 import { addTeamRecordCases, type RecordsState } from '../records';
 
-const initialState: RecordsState<ScheduleEvent> = { records: {} };
+interface ScheduleState extends RecordsState<ScheduleEvent> {
+    /** The day that the calendar shows. Absent: today. */
+    selectedDay?: Day;
+}
+
+const initialState: ScheduleState = { records: {} };
 
 export const scheduleSlice = createSlice({
     name: 'schedule',
@@ -18,8 +24,11 @@ export const scheduleSlice = createSlice({
             const event = state.records[eventId];
             if (event) event.gameId = gameId;
         },
+        daySelected(state, { payload: day }: PayloadAction<Day | undefined>) {
+            state.selectedDay = day;
+        },
     },
     extraReducers: (builder) => addTeamRecordCases(builder, 'event', initialState),
 });
 
-export const { eventsSaved, eventsDeleted, eventLinked } = scheduleSlice.actions;
+export const { eventsSaved, eventsDeleted, eventLinked, daySelected } = scheduleSlice.actions;

@@ -1,5 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { avg, gamesIn, obp, seasonsOf, seasonTables, type Rate, type Season, type SeasonTables } from '@rosinbook/shared/stats';
+import type { Player } from '@rosinbook/shared/roster';
+import {
+    avg,
+    gamesIn,
+    gamesWith,
+    obp,
+    seasonsOf,
+    seasonTables,
+    type Rate,
+    type Season,
+    type SeasonTables,
+} from '@rosinbook/shared/stats';
 import { selectFinalGames } from '../games/selectors';
 import type { RootState } from '../rootReducer';
 
@@ -27,4 +38,10 @@ export const selectSeasonAverages = createSelector([selectLatestTables], ({ batt
 /** By player id, in the latest season that has games. */
 export const selectSeasonBenchInnings = createSelector([selectLatestTables], ({ innings }): Record<string, number> =>
     Object.fromEntries(innings.rows.map(({ playerId, line }) => [playerId, line.bench ?? 0]))
+);
+
+/** The final games that a player was at, oldest first. */
+export const selectPlayerGames = createSelector(
+    [(state: RootState, { teamId }: Player) => selectFinalGames(state, teamId), (_state: RootState, { id }: Player) => id],
+    gamesWith
 );

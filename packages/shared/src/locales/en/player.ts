@@ -1,1 +1,19 @@
-export const player = {};
+export const player = {
+    archived: 'Archived',
+    compare: 'Compare',
+    compareWith: 'Compare with',
+    nobody: 'Nobody',
+    noGames: "Stats, ratings and playing time appear here after this player's first finished game.",
+    gameRatings: 'Game ratings',
+    rating: 'Rating',
+    noRatings: 'No ratings yet. Open a game in the log below to rate its players.',
+    playingTime: 'Playing time in innings',
+    inningsAt_one: '{{position}}: {{count}} inning',
+    inningsAt_other: '{{position}}: {{count}} innings',
+    gameLog: 'Game log',
+    hitsInAtBats: '{{h}} for {{ab}}',
+    figure: '{{figure}} {{stat}}',
+    fieldedOnly: 'Played in the field',
+    didNotPlay: 'Did not play',
+    showEarlier: 'Show earlier',
+};

@@ -1,4 +1,22 @@
 import type { Translation } from '../../i18n';
 import type { player as english } from '../en/player';
 
-export const player: Translation<typeof english> = {};
+export const player: Translation<typeof english> = {
+    archived: 'Archivado',
+    compare: 'Comparar',
+    compareWith: 'Comparar con',
+    nobody: 'Nadie',
+    noGames: 'Las estadísticas, calificaciones y el tiempo de juego aparecen aquí tras su primer juego terminado.',
+    gameRatings: 'Calificación por juego',
+    rating: 'Calificación',
+    noRatings: 'Aún no hay calificaciones. Abre un juego de la lista de abajo para calificar.',
+    playingTime: 'Tiempo de juego en entradas',
+    inningsAt_one: '{{position}}: {{count}} entrada',
+    inningsAt_other: '{{position}}: {{count}} entradas',
+    gameLog: 'Juego por juego',
+    hitsInAtBats: 'De {{ab}}-{{h}}',
+    figure: '{{figure}} {{stat}}',
+    fieldedOnly: 'Jugó a la defensiva',
+    didNotPlay: 'No jugó',
+    showEarlier: 'Ver anteriores',
+};
