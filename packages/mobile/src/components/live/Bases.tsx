@@ -2,7 +2,7 @@ import { BASE_POINTS, frameField, toPixels, type Box } from '@rosinbook/shared/f
 import { playerNames, playerOf, type Runner, type Situation } from '@rosinbook/shared/game';
 import { initialsOf } from '@rosinbook/shared/roster';
 import { brand, radius, space, TOUCH_TARGET } from '@rosinbook/shared/theme';
-import { DEFAULT_UNIFORM, type Uniform } from '@rosinbook/shared/uniform';
+import type { Uniform } from '@rosinbook/shared/uniform';
 import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -10,10 +10,10 @@ import { clamp } from 'react-native-reanimated';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { AppText, PlayerToken, Touchable } from '../common';
 import { Field } from '../field/Field';
+import { OPPONENT_UNIFORM } from '../people/opponentUniform';
 import { bagName } from './bagName';
 
 const DIAMOND: Box = { x: 19, y: 38, width: 62, height: 56 };
-const OPPONENT_UNIFORM: Uniform = { ...DEFAULT_UNIFORM, primary: brand.navyGlow };
 const RING = 3;
 const NAMES_FROM_HEIGHT = 140;
 

@@ -1,14 +1,15 @@
 import { countMisfits, foldGame, lineScore, type Game } from '@rosinbook/shared/game';
+import type { TeamNames } from '@rosinbook/shared/scoreboard';
 import { brand, radius, space } from '@rosinbook/shared/theme';
 import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LivePill } from '../broadcast/LivePill';
 import { AppBar, AppText } from '../common';
 import { LineScoreTable } from '../scoreboard';
 import { BigScore } from '../scoreboard/BigScore';
 import { CountLamps } from '../scoreboard/CountLamps';
 import { InningMark } from '../scoreboard/InningMark';
-import type { TeamNames } from '../scoreboard/shortTeamNames';
 import type { LiveLayout } from './liveLayout';
 import { LogAction } from './LogAction';
 
@@ -61,7 +62,19 @@ interface BarProps extends PropsWithChildren {
 }
 
 const LiveBar = memo(function LiveBar({ gameId, title, misfits, children }: BarProps): ReactElement {
-    return <AppBar back title={title} center={children} actions={<LogAction gameId={gameId} misfits={misfits} />} />;
+    return (
+        <AppBar
+            back
+            title={title}
+            center={children}
+            actions={
+                <>
+                    <LivePill gameId={gameId} />
+                    <LogAction gameId={gameId} misfits={misfits} />
+                </>
+            }
+        />
+    );
 });
 
 function InningAndCount({ game, compact = false }: { game: Game; compact?: boolean }): ReactElement {

@@ -2,12 +2,11 @@ import { describeStep, foldGame, lastPlayPanel, playerNames, type Game } from '@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../common';
+import { PeopleSheet, type PeopleRequest } from '../people/PeopleSheet';
 import { MoreSheet } from './MoreSheet';
 import { numberedName } from './numberedName';
 import { PlayChoices } from './PlayChoices';
 import type { ScorerActions } from './useScorer';
-
-type PeopleRequest = { kind: 'menu' | 'batter' | 'pitcher' | 'defense' | 'arrival' } | { kind: 'runner'; base: number };
 
 export type SheetRequest = { kind: 'more' } | { kind: 'adjust' } | { kind: 'catchUp' } | PeopleRequest;
 
@@ -23,8 +22,10 @@ export function LiveSheet({ game, request, actions }: Props & { request: SheetRe
             return <MoreSheet game={game} actions={actions} />;
         case 'adjust':
             return <AdjustSheet game={game} actions={actions} />;
-        default:
+        case 'catchUp':
             return null;
+        default:
+            return <PeopleSheet game={game} request={request} onClose={actions.closeSheet} />;
     }
 }
 

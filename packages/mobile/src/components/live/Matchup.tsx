@@ -8,10 +8,10 @@ import {
     UNASSIGNED,
     type Game,
 } from '@rosinbook/shared/game';
+import { shortTeamNames, type TeamNames } from '@rosinbook/shared/scoreboard';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePitchLoad } from '../../state/pitching/usePitchLoad';
-import { shortTeamNames, type TeamNames } from '../scoreboard/shortTeamNames';
 import { numberedName } from './numberedName';
 import { PersonCard } from './PersonCard';
 import type { ScorerActions } from './useScorer';

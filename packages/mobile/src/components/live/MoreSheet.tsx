@@ -19,7 +19,7 @@ export function MoreSheet({ game, actions }: { game: Game; actions: ScorerAction
     const misfits = countMisfits(game);
     const isOpen = game.state !== 'final';
 
-    const open = (screen: 'log' | 'summary' | 'edit') => (): void => router.navigate(`/game/${game.id}/${screen}`);
+    const open = (screen: 'log' | 'defense' | 'summary' | 'edit') => (): void => router.navigate(`/game/${game.id}/${screen}`);
     const swapSides = (): void =>
         dispatch(changeGame(game.id, (latest) => editGame(latest, { homeAway: game.homeAway === 'home' ? 'away' : 'home' })));
     const suspend = (): void => {
@@ -52,12 +52,12 @@ export function MoreSheet({ game, actions }: { game: Game; actions: ScorerAction
                 isOpen && canRedo && { icon: 'redo', label: t('common.redo'), onPress: actions.redo },
                 isOpen && {
                     icon: 'baseball-diamond-outline',
-                    label: t('live.more.defense'),
-                    onPress: () => actions.openSheet({ kind: 'defense' }),
+                    label: t('people.defense.title'),
+                    onPress: open('defense'),
                 },
                 isOpen && {
                     icon: 'account-plus-outline',
-                    label: t('live.more.arrival'),
+                    label: t('people.arrival.title'),
                     onPress: () => actions.openSheet({ kind: 'arrival' }),
                 },
                 isOpen && canSwapHomeAway(game) && { icon: 'swap-vertical', label: t('live.more.swapSides'), onPress: swapSides },

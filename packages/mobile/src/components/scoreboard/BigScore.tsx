@@ -1,10 +1,10 @@
 import type { LineScore } from '@rosinbook/shared/game';
+import { shortTeamNames, type TeamNames } from '@rosinbook/shared/scoreboard';
 import { space } from '@rosinbook/shared/theme';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fonts } from '../../styles/fonts';
 import { AppText } from '../common';
-import { shortTeamNames, type TeamNames } from './shortTeamNames';
 
 /** The runs, large enough to read at arm's length. A screen reader gets them from the line score. */
 export function BigScore({ score: { rows, current }, names }: { score: LineScore; names: TeamNames }): ReactElement {

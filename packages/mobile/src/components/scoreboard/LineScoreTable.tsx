@@ -1,10 +1,10 @@
 import type { LineCell, LineScore, Side } from '@rosinbook/shared/game';
+import { shortTeamNames, type TeamNames } from '@rosinbook/shared/scoreboard';
 import { brand, radius, space } from '@rosinbook/shared/theme';
 import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { fonts } from '../../styles/fonts';
-import { shortTeamNames, type TeamNames } from './shortTeamNames';
 
 type TableSize = 'compact' | 'regular' | 'large';
 

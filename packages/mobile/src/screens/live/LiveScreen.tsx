@@ -3,6 +3,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Cheers } from '../../components/broadcast/Cheers';
 import { Bases } from '../../components/live/Bases';
 import { Keypad } from '../../components/live/Keypad';
 import { LastPlayPanel } from '../../components/live/LastPlayPanel';
@@ -44,7 +45,9 @@ function LiveScoring({ game }: { game: Game }): ReactElement {
             markedId={marked?.playerId}
             onTapRunner={actions.tapRunner}
             style={styles.fill}
-        />
+        >
+            <Cheers gameId={game.id} />
+        </Bases>
     );
     const pair = [styles.fill, layout.landscape && styles.row, { gap }];
     const matchup = (

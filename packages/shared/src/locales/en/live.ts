@@ -73,8 +73,6 @@ export const live = {
         misfits_other: '{{count}} plays no longer fit',
         catchUp: 'Catch up',
         catchUpDetail: 'Set the count, outs, runners or batter',
-        defense: 'Defense and formation',
-        arrival: 'Late arrival',
         swapSides: 'Swap home and away',
         boxScore: 'Box score',
         edit: 'Edit game',

@@ -76,8 +76,6 @@ export const live: Translation<typeof english> = {
         misfits_other: '{{count}} jugadas ya no encajan',
         catchUp: 'Ponerse al día',
         catchUpDetail: 'Fija cuenta, outs, corredores o bateador',
-        defense: 'Defensa y formación',
-        arrival: 'Llegó tarde',
         swapSides: 'Invertir local y visitante',
         boxScore: 'Resumen del juego',
         edit: 'Editar juego',

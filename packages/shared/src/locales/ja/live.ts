@@ -74,8 +74,6 @@ export const live: Translation<typeof english> = {
         misfits_other: 'つじつまの合わないプレーが{{count}}件',
         catchUp: '状況を合わせる',
         catchUpDetail: 'カウント・アウト・走者・打者を設定',
-        defense: '守備位置とシフト',
-        arrival: '遅れて来た選手',
         swapSides: '先攻と後攻を入れ替える',
         boxScore: 'ボックススコア',
         edit: '試合を編集',

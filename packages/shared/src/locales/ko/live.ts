@@ -74,8 +74,6 @@ export const live: Translation<typeof english> = {
         misfits_other: '맞지 않는 플레이 {{count}}개',
         catchUp: '상황 맞추기',
         catchUpDetail: '볼카운트, 아웃, 주자, 타자를 설정합니다',
-        defense: '수비 위치와 시프트',
-        arrival: '늦게 온 선수',
         swapSides: '홈과 원정 바꾸기',
         boxScore: '경기 기록표',
         edit: '경기 수정',

@@ -74,8 +74,6 @@ export const live: Translation<typeof english> = {
         misfits_other: '{{count}}筆紀錄前後不符',
         catchUp: '校正場上狀況',
         catchUpDetail: '設定球數、出局數、跑者或打者',
-        defense: '守備位置與佈陣',
-        arrival: '晚到的球員',
         swapSides: '對調主客隊',
         boxScore: '攻守數據',
         edit: '編輯比賽',

@@ -1,5 +1,5 @@
-import type { Side } from '@rosinbook/shared/game';
-import { isCjkName } from '@rosinbook/shared/roster';
+import type { Side } from '../game';
+import { isCjkName } from '../roster';
 
 export type TeamNames = Record<Side, string>;
 
