@@ -11,7 +11,7 @@ function sideOf(game: Game, side: Side): object {
     return { line, errors, lob: leftOnBase, batting: byPlayer(batting), pitching: byPlayer(pitching) };
 }
 
-for (const real of readRealGames()) {
+for (const real of readRealGames(process.argv[2])) {
     const game = enterGame(real);
     console.log(JSON.stringify({ id: real.id, away: sideOf(game, SIDE_OF.away), home: sideOf(game, SIDE_OF.home) }));
 }

@@ -51,18 +51,21 @@ function substitution(now: Situation, { sub: playerId, side, slot, position }: R
     };
 }
 
-function eventFor(now: Situation, step: RealStep): GameEvent {
+export function eventFor(now: Situation, step: RealStep): GameEvent {
     if ('pitch' in step) return batterEvent(now, step.pitch);
     if ('play' in step) return playEvent(now, step);
     if ('sub' in step) return substitution(now, step);
     return { type: 'PLACE', side: now.batting, base: step.base, spot: spotOf(now[now.batting], step.place)?.id ?? step.place };
 }
 
-/** Turns each step of a real game into the app's own event. */
-export function enterGame({ id, date, innings, away, home, steps }: RealGame): Game {
+export function setUpGame({ id, date, innings, away, home }: RealGame): Game {
     const rules = { ...DEFAULT_GAME_RULES, innings };
     const draft = createGame({ id, teamId: 'home', opponent: 'Visitors', date: `${date}T19:00`, homeAway: 'home', rules });
-    const start = { ...draft, setup: { ...draft.setup, us: sideSetup(home), them: sideSetup(away) } };
-    const played = steps.reduce((game, step) => recordEvent(game, eventFor(foldGame(game).now, step)), start);
+    return { ...draft, setup: { ...draft.setup, us: sideSetup(home), them: sideSetup(away) } };
+}
+
+/** Turns each step of a real game into the app's own event. */
+export function enterGame(real: RealGame): Game {
+    const played = real.steps.reduce((game, step) => recordEvent(game, eventFor(foldGame(game).now, step)), setUpGame(real));
     return recordEvent(played, END_GAME);
 }

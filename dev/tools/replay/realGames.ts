@@ -46,9 +46,7 @@ export interface RealGame {
     steps: RealStep[];
 }
 
-/** The games, one a line, in the file named on the command line. */
-export function readRealGames(): RealGame[] {
-    const file = process.argv[2];
+export function readRealGames(file: string | undefined): RealGame[] {
     if (!file) {
         console.error('Name a games file, which holds one game a line as JSON.');
         process.exit(2);

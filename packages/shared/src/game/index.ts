@@ -40,6 +40,8 @@ export type { VariantId } from './scoring/variants';
 export * from './stored/gameSchema';
 export { journalEntrySchema } from './stored/journalSchema';
 export { gameRulesSchema, gameSetupSchema } from './stored/setupSchema';
+export { bagName } from './words/describePlay';
 export * from './words/describeStep';
+export * from './words/inningNames';
 export * from './words/mapNames';
 export * from './words/playerNames';

@@ -21,21 +21,23 @@ interface Memory {
     opening: Situation;
     folds: WeakMap<readonly JournalEntry[], Fold>;
     steps: WeakMap<EventLink, { step: Step; index: number }>;
-    latest: { journal: readonly JournalEntry[]; history: History; steps: readonly Step[] };
+    /** `histories` has one after each entry, so a journal that branches off resumes where the two part. */
+    latest: { journal: readonly JournalEntry[]; histories: History[]; steps: readonly Step[] };
 }
 
 const memoryOf = remembered((setup: GameSetup): Memory => ({
     opening: openingSituation(setup),
     folds: new WeakMap(),
     steps: new WeakMap(),
-    latest: { journal: [], history: EMPTY_HISTORY, steps: [] },
+    latest: { journal: [], histories: [], steps: [] },
 }));
 
-function historyOf({ latest }: Memory, journal: readonly JournalEntry[]): History {
-    const continues = latest.journal.every((entry, index) => entry === journal[index]);
-    return continues
-        ? journal.slice(latest.journal.length).reduce(extendHistory, latest.history)
-        : journal.reduce(extendHistory, EMPTY_HISTORY);
+function historiesOf({ latest }: Memory, journal: readonly JournalEntry[]): History[] {
+    let shared = 0;
+    while (shared < journal.length && journal[shared] === latest.journal[shared]) shared += 1;
+    const histories = latest.histories.slice(0, shared);
+    for (const entry of journal.slice(shared)) histories.push(extendHistory(histories.at(-1) ?? EMPTY_HISTORY, entry));
+    return histories;
 }
 
 function stepsOf(memory: Memory, last: EventLink | undefined): Step[] {
@@ -61,12 +63,13 @@ export function foldGame({ setup, journal }: Scoresheet): Fold {
     const known = memory.folds.get(journal);
     if (known) return known;
 
-    const history = historyOf(memory, journal);
+    const histories = historiesOf(memory, journal);
+    const history = histories.at(-1) ?? EMPTY_HISTORY;
     const steps = stepsOf(memory, history.last);
     const { state, undo, redo, resumptions } = history;
     const now = steps.at(-1)?.after ?? memory.opening;
     const fold = { state, now, steps, canUndo: undo !== undefined, canRedo: redo !== undefined, resumptions };
-    memory.latest = { journal, history, steps };
+    memory.latest = { journal, histories, steps };
     memory.folds.set(journal, fold);
     return fold;
 }

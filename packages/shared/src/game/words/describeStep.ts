@@ -84,6 +84,7 @@ function sentencesOf(step: Step, t: Translate, nameOf: NameOf): string[] {
 
 /** Any event in words, for the last-play panel, the log and the spectator's page. */
 export function describeStep(step: Step, t: Translate, nameOf: NameOf): StepWords {
-    const [title = '', ...rest] = sentencesOf(step, t, nameOf);
+    // A sentence can end in a name that has its own period, such as "Rafa S."
+    const [title = '', ...rest] = sentencesOf(step, t, nameOf).map((sentence) => sentence.replace(/\.\.$/, '.'));
     return { ...markOf(step, t), title, detail: rest.join(' ') };
 }

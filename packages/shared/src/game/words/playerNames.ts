@@ -31,6 +31,6 @@ export function playerNames(now: Situation, t: Translate, form: 'short' | 'full'
             if (player.name) return form === 'full' ? player.name : (shortNamesOf(now[side].players)[playerId] ?? player.name);
             return player.number === undefined ? roleOf(now[side], playerId, t) : `#${player.number}`;
         }
-        return t('plays.names.unassigned');
+        return t('baseball.unassigned');
     };
 }

@@ -129,7 +129,6 @@ export const plays = {
         batter: 'Batter {{slot}}',
         substitute: 'Substitute {{slot}}',
         pitcher: 'Pitcher {{turn}}',
-        unassigned: 'Unassigned',
     },
     badges: {
         '1B': '1B',
@@ -225,5 +224,13 @@ export const plays = {
             reason: '{{name}} has left, and that spot is up.',
             action: 'Record the out',
         },
+    },
+    inning_ordinal_one: '{{count}}st',
+    inning_ordinal_two: '{{count}}nd',
+    inning_ordinal_few: '{{count}}rd',
+    inning_ordinal_other: '{{count}}th',
+    halves: {
+        top: 'Top {{inning}}',
+        bottom: 'Bottom {{inning}}',
     },
 };

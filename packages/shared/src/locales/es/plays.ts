@@ -132,7 +132,6 @@ export const plays: Translation<typeof en> = {
         batter: 'Bateador {{slot}}',
         substitute: 'Suplente {{slot}}',
         pitcher: 'Lanzador {{turn}}',
-        unassigned: 'Sin asignar',
     },
     badges: {
         '1B': '1B',
@@ -229,4 +228,11 @@ export const plays: Translation<typeof en> = {
             action: 'Anotar el out',
         },
     },
+    inning_ordinal_other: '{{count}}.ª',
+    halves: {
+        top: 'Alta de la {{inning}}',
+        bottom: 'Baja de la {{inning}}',
+    },
+    inning_ordinal_two: '{{count}}.ª',
+    inning_ordinal_few: '{{count}}.ª',
 };

@@ -129,7 +129,6 @@ export const plays: Translation<typeof en> = {
         batter: '{{slot}}番打者',
         substitute: '{{slot}}番の交代選手',
         pitcher: '{{turn}}人目の投手',
-        unassigned: '未割り当て',
     },
     badges: {
         '1B': '単打',
@@ -226,4 +225,11 @@ export const plays: Translation<typeof en> = {
             action: 'アウトを記録',
         },
     },
+    inning_ordinal_other: '{{count}}回',
+    halves: {
+        top: '{{inning}}表',
+        bottom: '{{inning}}裏',
+    },
+    inning_ordinal_two: '{{count}}回',
+    inning_ordinal_few: '{{count}}回',
 };

@@ -129,7 +129,6 @@ export const plays: Translation<typeof en> = {
         batter: '{{slot}}번 타자',
         substitute: '{{slot}}번 교체 선수',
         pitcher: '{{turn}}번째 투수',
-        unassigned: '미지정',
     },
     badges: {
         '1B': '안타',
@@ -226,4 +225,11 @@ export const plays: Translation<typeof en> = {
             action: '아웃 기록',
         },
     },
+    inning_ordinal_other: '{{count}}회',
+    halves: {
+        top: '{{inning}}초',
+        bottom: '{{inning}}말',
+    },
+    inning_ordinal_two: '{{count}}회',
+    inning_ordinal_few: '{{count}}회',
 };

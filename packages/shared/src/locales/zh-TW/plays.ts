@@ -129,7 +129,6 @@ export const plays: Translation<typeof en> = {
         batter: '第 {{slot}} 棒',
         substitute: '第 {{slot}} 棒替補',
         pitcher: '第 {{turn}} 任投手',
-        unassigned: '未指定',
     },
     badges: {
         '1B': '一安',
@@ -226,4 +225,11 @@ export const plays: Translation<typeof en> = {
             action: '記為出局',
         },
     },
+    inning_ordinal_other: '{{count}}局',
+    halves: {
+        top: '{{inning}}上',
+        bottom: '{{inning}}下',
+    },
+    inning_ordinal_two: '{{count}}局',
+    inning_ordinal_few: '{{count}}局',
 };
