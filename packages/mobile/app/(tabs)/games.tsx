@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '../../src/screens/recovery/MissingScreen';
+export { GamesScreen as default } from '../../src/screens/games/GamesScreen';

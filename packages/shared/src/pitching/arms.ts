@@ -48,7 +48,7 @@ export function armOn(day: Day, workloads: readonly Workload[], limits: PitchLim
         const earned = restAfter(outings, from, limits);
         const days = Math.max(earned, Number(limits.noThirdDay && daysPitched.has(daysAfter(from, -1))));
         const backOn = daysAfter(from, days + 1);
-        return days > 0 && backOn > day ? [{ from, earned, backOn }] : [];
+        return days > 0 && backOn > day ? [{ from, earned, days, backOn }] : [];
     });
     const carried = rests.filter(({ from }) => from < day);
     const ofDay = workloads.filter((workload) => workload.day === day);
@@ -63,7 +63,7 @@ export function armOn(day: Day, workloads: readonly Workload[], limits: PitchLim
     return {
         pitches,
         atLeast: ofDay.some(({ atLeast }) => atLeast),
-        restDays: restAfter(outings, day, limits),
+        restDays: rests.find(({ from }) => from === day)?.days ?? 0,
         backOn: rests
             .map(({ backOn }) => backOn)
             .sort()

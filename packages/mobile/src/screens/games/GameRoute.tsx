@@ -1,6 +1,6 @@
 import type { Game } from '@rosinbook/shared/game';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppBar, Loading, Screen } from '../../components/common';
 import { goBack } from '../../hooks/goBack';
@@ -12,8 +12,10 @@ import { ProblemScreen } from '../recovery/ProblemScreen';
 export function GameRoute({ children }: { children: (game: Game) => ReactElement }): ReactElement {
     const { t } = useTranslation();
     const game = useGame(useLocalSearchParams<{ id: string }>().id);
+    // A game deleted from its own screen is not announced as missing while that screen slides away.
+    const [wasMissing] = useState(game === 'missing');
 
-    if (game === 'missing') return <MissingScreen />;
+    if (game === 'missing' && wasMissing) return <MissingScreen />;
     if (game === 'unreadable') {
         return (
             <ProblemScreen
@@ -23,7 +25,7 @@ export function GameRoute({ children }: { children: (game: Game) => ReactElement
             />
         );
     }
-    if (game === 'loading') {
+    if (game === 'loading' || game === 'missing') {
         return (
             <Screen>
                 <AppBar back />

@@ -41,3 +41,8 @@ export function selectGameInProgress(state: RootState): Game | undefined {
         .sort(byDate)
         .at(-1);
 }
+
+/** The teams played so far, latest first. */
+export const selectOpponents = createSelector([selectFinalGames], (games) => [
+    ...new Set(games.map(({ opponent }) => opponent).reverse()),
+]);

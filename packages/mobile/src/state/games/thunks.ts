@@ -1,6 +1,16 @@
-import { foldGame, recordEvent, type Game, type JournalEvent, type Situation } from '@rosinbook/shared/game';
+import {
+    foldGame,
+    recordEvent,
+    resumeGameOn,
+    START_GAME,
+    type Game,
+    type JournalEvent,
+    type Situation,
+} from '@rosinbook/shared/game';
+import { toDay } from '@rosinbook/shared/time';
 import type { AppThunk } from '../store';
 import { gameSaved } from './gamesSlice';
+import { playingDay } from './playingDay';
 
 /** Gives `undefined` to record nothing. */
 export type BuildEvent = (now: Situation, game: Game) => JournalEvent | undefined;
@@ -18,4 +28,12 @@ export const recordInGame = (gameId: string, source: JournalEvent | BuildEvent):
     changeGame(gameId, (game) => {
         const event = typeof source === 'function' ? source(foldGame(game).now, game) : source;
         return event ? recordEvent(game, event) : game;
+    });
+
+/** Starts, resumes or reopens. Only a suspended game goes on today: a reopened one is being corrected. */
+export const continueGame = (gameId: string): AppThunk =>
+    recordInGame(gameId, (_now, game) => {
+        if (game.state === 'inProgress') return undefined;
+        const today = toDay(new Date());
+        return game.state === 'suspended' && today > playingDay(game) ? resumeGameOn(today) : START_GAME;
     });

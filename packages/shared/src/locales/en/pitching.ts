@@ -65,4 +65,8 @@ export const pitching = {
         title: 'Protect catchers',
         detail: 'No catching after {{pitches}} pitches, and no pitching after catching in {{innings}} innings, that day.',
     },
+    after: {
+        title: 'Rest after this game',
+        backOn: 'Can pitch again on {{day}}',
+    },
 };

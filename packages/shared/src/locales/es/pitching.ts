@@ -68,4 +68,8 @@ export const pitching: Translation<typeof english> = {
         title: 'Proteger a los receptores',
         detail: 'Ese día no recibe quien hizo {{pitches}} lanzamientos, ni lanza quien recibió en {{innings}} entradas.',
     },
+    after: {
+        title: 'Descanso tras este juego',
+        backOn: 'Puede volver a lanzar el {{day}}',
+    },
 };

@@ -64,4 +64,8 @@ export const pitching: Translation<typeof english> = {
         title: '捕手の保護',
         detail: '{{pitches}}球以上投げた日は捕手を、{{innings}}イニング以上捕手をした日は投手をできません。',
     },
+    after: {
+        title: '試合後の休養',
+        backOn: '{{day}}から登板可',
+    },
 };

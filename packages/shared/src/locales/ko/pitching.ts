@@ -64,4 +64,8 @@ export const pitching: Translation<typeof english> = {
         title: '포수 보호',
         detail: '같은 날 {{pitches}}구 이상 던지면 포수를, {{innings}}이닝 이상 포수를 보면 투수를 할 수 없습니다.',
     },
+    after: {
+        title: '경기 후 휴식',
+        backOn: '{{day}}부터 등판 가능',
+    },
 };

@@ -64,4 +64,8 @@ export const pitching: Translation<typeof english> = {
         title: '保護捕手',
         detail: '當天投滿 {{pitches}} 球不可蹲捕，蹲捕滿 {{innings}} 局不可投球。',
     },
+    after: {
+        title: '賽後休息',
+        backOn: '{{day}} 起可再投球',
+    },
 };

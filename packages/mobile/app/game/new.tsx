@@ -1,0 +1,1 @@
+export { GameSetupScreen as default } from '../../src/screens/games/GameSetupScreen';
