@@ -119,7 +119,7 @@ export const spectator = {
     },
     cheer: {
         title: 'Cheer for {{team}}',
-        hint: 'Everyone watching adds to these counts. One cheer a second.',
+        hint: 'Tap to add to everyone’s count, once a second.',
         offline: 'You can cheer again as soon as your connection is back.',
         sent: 'Cheer sent.',
         kinds: {
@@ -170,4 +170,7 @@ export const spectator = {
             leftOnBase: 'Left on base',
         },
     },
+    upNow: 'At bat: {{name}}',
+    upNext: 'Up next: {{name}}',
+    firstTurn: 'First time up',
 };

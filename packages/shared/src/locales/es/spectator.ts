@@ -108,7 +108,7 @@ export const spectator: Translation<typeof english> = {
     defense: 'En el campo',
     fielder: '{{position}}: {{name}}',
     formation: {
-        standard: 'Formación estándar',
+        standard: 'Estándar',
         shiftLeft: 'A la izquierda',
         shiftRight: 'A la derecha',
     },
@@ -122,7 +122,7 @@ export const spectator: Translation<typeof english> = {
     },
     cheer: {
         title: 'Anima a {{team}}',
-        hint: 'Aquí suman todos los que están viendo. Un ánimo por segundo.',
+        hint: 'Toca para sumar al total, una vez por segundo.',
         offline: 'Podrás animar de nuevo en cuanto vuelva tu conexión.',
         sent: 'Ánimo enviado.',
         kinds: {
@@ -173,4 +173,7 @@ export const spectator: Translation<typeof english> = {
             leftOnBase: 'Dejados en base',
         },
     },
+    upNow: 'Al bate: {{name}}',
+    upNext: 'Próximo: {{name}}',
+    firstTurn: 'Primer turno',
 };

@@ -6,7 +6,7 @@ export const spectator: Translation<typeof english> = {
     languageFailed: '言語を読み込めませんでした。接続を確認して再読み込みしてください。',
     tryAgain: 'もう一度試す',
     team: 'チーム',
-    watching: '{{viewers}}人が観戦中',
+    watching: '{{viewers}}人 観戦中',
     score: '{{away}} {{awayRuns}}、{{home}} {{homeRuns}}',
     lineScore: 'イニングごとの得点',
     finalAfter: '終了/{{innings}}回',
@@ -77,7 +77,7 @@ export const spectator: Translation<typeof english> = {
     atBat: '打席 · {{slot}}番',
     today: '{{atBats}}打数{{hits}}安打 · {{results}}',
     hitsFor: '{{atBats}}打数{{hits}}安打',
-    onDeck: '次の打者：{{name}}',
+    onDeck: '次：{{name}}',
     pitching: '投手',
     pitches_other: '{{total}}球',
     pitchesOf: '{{total}}球 / 上限{{limit}}球',
@@ -120,7 +120,7 @@ export const spectator: Translation<typeof english> = {
     },
     cheer: {
         title: '{{team}}を応援しよう',
-        hint: '観戦中のみんなの応援が合計されます。1秒に1回送れます。',
+        hint: 'みんなの応援の合計です。1秒に1回送れます。',
         offline: '接続が戻ると、また応援を送れます。',
         sent: '応援を送りました。',
         kinds: {
@@ -171,4 +171,7 @@ export const spectator: Translation<typeof english> = {
             leftOnBase: '残塁',
         },
     },
+    upNow: '打席：{{name}}',
+    upNext: '次の先頭：{{name}}',
+    firstTurn: '第1打席',
 };

@@ -6,7 +6,7 @@ export const spectator: Translation<typeof english> = {
     languageFailed: '언어를 불러오지 못했습니다. 연결을 확인하고 페이지를 새로 고치세요.',
     tryAgain: '다시 시도',
     team: '팀',
-    watching: '{{viewers}}명 시청 중',
+    watching: '{{viewers}}명 시청',
     score: '{{away}} {{awayRuns}}, {{home}} {{homeRuns}}',
     lineScore: '이닝별 점수',
     finalAfter: '종료/{{innings}}회',
@@ -77,7 +77,7 @@ export const spectator: Translation<typeof english> = {
     atBat: '타석 · {{slot}}번 타자',
     today: '{{atBats}}타수 {{hits}}안타 · {{results}}',
     hitsFor: '{{atBats}}타수 {{hits}}안타',
-    onDeck: '다음 타자: {{name}}',
+    onDeck: '다음: {{name}}',
     pitching: '투수',
     pitches_other: '{{total}}구',
     pitchesOf: '{{limit}}구 중 {{total}}구',
@@ -120,7 +120,7 @@ export const spectator: Translation<typeof english> = {
     },
     cheer: {
         title: '{{team}} 응원하기',
-        hint: '모든 관중의 응원이 합산됩니다. 1초에 한 번 보낼 수 있습니다.',
+        hint: '모두의 응원이 합산됩니다. 1초에 한 번 누르세요.',
         offline: '다시 연결되면 응원을 보낼 수 있습니다.',
         sent: '응원을 보냈습니다.',
         kinds: {
@@ -171,4 +171,7 @@ export const spectator: Translation<typeof english> = {
             leftOnBase: '잔루',
         },
     },
+    upNow: '타석: {{name}}',
+    upNext: '선두 타자: {{name}}',
+    firstTurn: '첫 타석',
 };

@@ -6,7 +6,7 @@ export const spectator: Translation<typeof english> = {
     languageFailed: '無法載入該語言。請檢查連線後重新整理頁面。',
     tryAgain: '再試一次',
     team: '球隊',
-    watching: '{{viewers}} 人觀看',
+    watching: '{{viewers}}人 觀看中',
     score: '{{away}} {{awayRuns}}，{{home}} {{homeRuns}}',
     lineScore: '各局比分',
     finalAfter: '終場/{{innings}}局',
@@ -120,7 +120,7 @@ export const spectator: Translation<typeof english> = {
     },
     cheer: {
         title: '為{{team}}加油',
-        hint: '所有觀眾的加油都會累計，每秒可送出一次。',
+        hint: '所有觀眾的加油都會累計，每秒可按一次。',
         offline: '連線恢復後就能繼續加油。',
         sent: '已送出加油。',
         kinds: {
@@ -171,4 +171,7 @@ export const spectator: Translation<typeof english> = {
             leftOnBase: '殘壘',
         },
     },
+    upNow: '打擊中：{{name}}',
+    upNext: '下局首棒：{{name}}',
+    firstTurn: '首打席',
 };

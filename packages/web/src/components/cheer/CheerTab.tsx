@@ -61,5 +61,6 @@ const Grid = styled.div({
     gridTemplateColumns: 'repeat(3, 1fr)',
     gap: space.sm,
     marginBottom: space.sm,
+    [media.tiny]: { fontSize: rem(14) },
     [media.desktop]: { gap: space.md, fontSize: rem(20) },
 });

@@ -1,5 +1,5 @@
 import styled from '@emotion/styled';
-import { FIELDER_MARK, type Box, type Point } from '@rosinbook/shared/field';
+import type { Box, Point } from '@rosinbook/shared/field';
 import { brand, radius } from '@rosinbook/shared/theme';
 import type { TokenColors } from '@rosinbook/shared/uniform';
 import type { ReactElement } from 'react';
@@ -16,29 +16,28 @@ interface Props {
     colors: TokenColors;
     /** A position's code. */
     tag?: string;
-    /** The name's size, in field units. */
-    textSize: number;
+    /** In field units. */
+    size: { disc: number; text: number; label: number };
 }
 
 /** A player on the ballpark. Keyed by player, it glides when the player moves. */
-export function FieldMark({ view, point, label, name, number, colors, tag, textSize }: Props): ReactElement {
+export function FieldMark({ view, point, label, name, number, colors, tag, size }: Props): ReactElement {
     const units = (length: number): string => `${(100 * length) / view.width}cqw`;
-    const { diameter } = FIELDER_MARK;
     const left = units(point.x - view.x);
-    const top = `calc(50% + ${units(point.y - view.y - view.height / 2 - diameter / 2)})`;
+    const top = units(point.y - view.y - size.disc / 2);
     return (
-        <Place style={{ left, top, fontSize: `min(${units(textSize)}, 1.125rem)` }}>
+        <Place style={{ left, top, width: units(size.label), fontSize: `min(${units(size.text)}, 1.125rem)` }}>
             <Spoken>{label}</Spoken>
             <Drawing aria-hidden>
-                <PlayerToken number={number} colors={colors} size={units(diameter)} onField />
-                {tag && <Tag style={{ marginLeft: units(diameter * 0.3) }}>{tag}</Tag>}
+                <PlayerToken number={number} colors={colors} size={units(size.disc)} onField />
+                {tag && <Tag style={{ marginLeft: units(size.disc * 0.3) }}>{tag}</Tag>}
                 {name && <Name>{name}</Name>}
             </Drawing>
         </Place>
     );
 }
 
-const Place = styled.li({ position: 'absolute', width: '6.2em', transform: 'translateX(-50%)', transition: 'left 0.5s, top 0.5s' });
+const Place = styled.li({ position: 'absolute', transform: 'translateX(-50%)', transition: 'left 0.5s, top 0.5s' });
 const Drawing = styled.div({ display: 'flex', flexDirection: 'column', alignItems: 'center' });
 const Tag = styled.span({
     ...font.figure,

@@ -23,7 +23,7 @@ export function LivePill({ phase, viewers, outage }: Props): ReactElement {
     );
 }
 
-const Viewers = styled.p({ fontSize: 14, lineHeight: 1.1, textAlign: 'right', color: brand.onNavyMuted });
+const Viewers = styled.p({ fontSize: 14, lineHeight: 1.1, textAlign: 'right', wordBreak: 'keep-all', color: brand.onNavyMuted });
 const Pill = styled.p({
     ...centered,
     flex: 'none',

@@ -1,20 +1,28 @@
 import styled from '@emotion/styled';
-import { FIELD_VIEWS, FORMATION_POINTS } from '@rosinbook/shared/field';
-import { playerNames, positionIn, type Side } from '@rosinbook/shared/game';
+import { FIELD_VIEWS, FIELDER_MARK, FORMATION_POINTS } from '@rosinbook/shared/field';
+import { dueUp, playerNames, positionIn, type Side } from '@rosinbook/shared/game';
 import { brand, radius, space } from '@rosinbook/shared/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GameView } from '../../broadcast/gameView';
+import { oneLine, rem } from '../../styles/theme';
 import { Ballpark } from '../field/Ballpark';
 import { FieldMark } from '../field/FieldMark';
 
-export function Defense({ game: { now, teams }, side }: { game: GameView; side: Side }): ReactElement {
+const MARK = { disc: FIELDER_MARK.diameter, text: 3.5, label: FIELDER_MARK.labelWidth };
+
+export function Defense({ game: { now, teams, inPlay }, side }: { game: GameView; side: Side }): ReactElement {
     const { t } = useTranslation();
     const { players, field, formation } = now[side];
     const nameOf = playerNames(now, t);
+    const [up] = inPlay ? dueUp(now[side]) : [];
     return (
         <Frame>
-            <Ballpark view={FIELD_VIEWS.whole} label={t('spectator.defense')}>
+            <Caption>
+                {up && <Up>{t(now.batting === side ? 'spectator.upNow' : 'spectator.upNext', { name: nameOf(up.playerId) })}</Up>}
+                {side === 'us' && <Formation>{t(`spectator.formation.${formation}`)}</Formation>}
+            </Caption>
+            <Ballpark view={FIELD_VIEWS.whole} headroom={340} label={t('spectator.defense')}>
                 {players.map(({ id, number }) => {
                     const position = positionIn(field, id);
                     return (
@@ -28,27 +36,26 @@ export function Defense({ game: { now, teams }, side }: { game: GameView; side: 
                                 number={number}
                                 colors={teams[side].colors}
                                 tag={position}
-                                textSize={3.5}
+                                size={MARK}
                             />
                         )
                     );
                 })}
             </Ballpark>
-            {side === 'us' && <Formation>{t(`spectator.formation.${formation}`)}</Formation>}
         </Frame>
     );
 }
 
-const Frame = styled.div({ position: 'relative' });
-const Formation = styled.p({
-    position: 'absolute',
-    left: space.sm,
-    bottom: space.sm,
-    maxWidth: '34%',
-    padding: `${space.xs}px ${space.sm}px`,
-    borderRadius: radius.sm,
-    fontSize: 14,
+const Frame = styled.div({ borderRadius: radius.md, background: brand.surround });
+const Caption = styled.div({
+    display: 'flex',
+    justifyContent: 'space-between',
+    gap: space.md,
+    padding: `${space.sm}px ${space.md}px 0`,
+    fontSize: rem(15),
     fontWeight: 600,
-    color: brand.accent,
-    background: brand.navy,
+    color: brand.chalk,
+    '&:empty': { display: 'none' },
 });
+const Up = styled.p({ ...oneLine, color: brand.accent });
+const Formation = styled.p({ flex: 'none' });

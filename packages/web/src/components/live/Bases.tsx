@@ -7,12 +7,17 @@ import { Ballpark } from '../field/Ballpark';
 import { FieldMark } from '../field/FieldMark';
 
 const BAGS = ['first', 'second', 'third'] as const;
+const MARK = { disc: 13.5, text: 4.6, label: 27 };
 
 export function Bases({ game: { now, teams } }: { game: GameView }): ReactElement {
     const { t } = useTranslation();
     const nameOf = playerNames(now, t);
     return (
-        <Ballpark view={FIELD_VIEWS.infield} label={t(now.runners.length > 0 ? 'spectator.runners' : 'plays.basesEmpty')}>
+        <Ballpark
+            view={FIELD_VIEWS.infield}
+            headroom={400}
+            label={t(now.runners.length > 0 ? 'spectator.runners' : 'plays.basesEmpty')}
+        >
             {now.runners.map(({ base, playerId, trip }) => {
                 const bag = BAGS[base - 1] ?? 'first';
                 const name = nameOf(playerId);
@@ -25,7 +30,7 @@ export function Bases({ game: { now, teams } }: { game: GameView }): ReactElemen
                         name={name}
                         number={playerOf(now, playerId)?.number}
                         colors={teams[now.batting].colors}
-                        textSize={4.4}
+                        size={MARK}
                     />
                 );
             })}

@@ -34,7 +34,7 @@ function PersonCard({ game: { now, teams }, side, playerId, title, children }: P
             <Name>
                 {player?.name && player.number} {playerNames(now, t, 'full')(playerId)}
             </Name>
-            {!player?.name && <p style={oneLine}>{teams[side].name}</p>}
+            {!player?.name && <Line>{teams[side].name}</Line>}
             {children}
         </Frame>
     );
@@ -51,8 +51,8 @@ export function BatterCard({ game }: { game: GameView }): ReactElement {
     const marks = results.map((result) => t(`plays.badges.${result}`)).join(', ');
     return (
         <PersonCard game={game} side={now.batting} playerId={batter.playerId} title={t('spectator.atBat', { slot })}>
-            {results.length > 0 && <p>{t('spectator.today', { hits, atBats, results: marks })}</p>}
-            {onDeck && <p>{t('spectator.onDeck', { name: playerNames(now, t)(onDeck.playerId) })}</p>}
+            <Line>{results.length > 0 ? t('spectator.today', { hits, atBats, results: marks }) : t('spectator.firstTurn')}</Line>
+            {onDeck && <Line>{t('spectator.onDeck', { name: playerNames(now, t)(onDeck.playerId) })}</Line>}
         </PersonCard>
     );
 }
@@ -81,9 +81,12 @@ const Frame = styled(Card)({
     fontSize: rem(14),
     color: color.muted,
     h2: { fontSize: rem(12) },
+    [media.tiny]: { padding: space.sm, fontSize: rem(13) },
     [media.desktop]: { padding: `${space.md}px ${space.lg}px`, fontSize: rem(16) },
 });
 const Name = styled.p({ fontSize: '1.35em', fontWeight: 600, color: color.text });
+// Never wraps, so that the plays below stay still from one batter to the next.
+const Line = styled.p(oneLine);
 const Track = styled.div({
     margin: `6px 0 ${space.xs}px`,
     overflow: 'hidden',
