@@ -27,6 +27,7 @@ export * from './reports/playLog';
 export * from './reports/summary';
 export * from './reports/workload';
 export * from './scoring/catchUp';
+export * from './scoring/corrections';
 export { asEvent } from './scoring/defaultPlays';
 export * from './scoring/keys';
 export { type NextStep, nextSteps } from './scoring/nextSteps';

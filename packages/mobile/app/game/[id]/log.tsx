@@ -1,0 +1,1 @@
+export { PlayLogScreen as default } from '../../../src/screens/corrections/PlayLogScreen';

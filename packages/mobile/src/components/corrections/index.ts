@@ -1,0 +1,3 @@
+export * from './CatchUpSheet';
+export * from './PlayList';
+export * from './PlayLog';
