@@ -29,12 +29,16 @@ const LETTER_WIDTHS: readonly [RegExp, number][] = [
     [/[ -\u024f]/, 0.5],
 ];
 const LONGEST_UNBROKEN_EMS = 8;
+/** A character with any long-vowel marks and small kana after it, which may not start a line. */
+const SYLLABLE = /.[ーァィゥェォッャュョぁぃぅぇぉっゃゅょ]*/gu;
 
 const letterWidth = (letter: string): number => LETTER_WIDTHS.find(([letters]) => letters.test(letter))?.[1] ?? 1;
 const widthOf = (text: string): number => Array.from(text).reduce((sum, letter) => sum + letterWidth(letter), 0);
 
 function wrapEvenly(text: string, lineCount: number): string[] {
-    const pieces = text.split(/( )/).flatMap((word) => (widthOf(word) > LONGEST_UNBROKEN_EMS ? Array.from(word) : [word]));
+    const pieces = text
+        .split(/( )/)
+        .flatMap((word) => (widthOf(word) > LONGEST_UNBROKEN_EMS ? (word.match(SYLLABLE) ?? []) : [word]));
     const share = widthOf(text) / lineCount;
     const lines: string[] = [];
     let used = 0;

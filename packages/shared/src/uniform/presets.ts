@@ -5,7 +5,9 @@ export const CLOTH_COLORS = {
     white: '#FFFFFF',
     cream: '#F4EBD3',
     gray: '#BCC2C9',
+    charcoal: '#474D57',
     black: '#000000',
+    brown: '#43291B',
     navy: '#14284B',
     royal: '#1749B3',
     sky: '#8CC4EE',
@@ -18,7 +20,6 @@ export const CLOTH_COLORS = {
     maroon: '#6B1730',
     pink: '#F29BBB',
     purple: '#4B2A85',
-    brown: '#43291B',
 } as const;
 
 export type ClothColor = keyof typeof CLOTH_COLORS;

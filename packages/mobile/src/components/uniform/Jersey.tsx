@@ -60,9 +60,10 @@ export const Jersey = memo(function Jersey({ uniform, side, size, name, number }
                     stroke={secondary === primary ? brand.tokenEdge : secondary}
                     strokeWidth={1.1}
                 />
-                <Path d={shapes.SLEEVE_SEAMS} fill="none" stroke={brand.black} strokeOpacity={0.2} strokeWidth={0.7} />
+                <Path d={shapes.SEAMS[side]} fill="none" stroke={brand.black} strokeOpacity={0.2} strokeWidth={0.7} />
                 <Path d={shapes.FOLDS} fill={brand.black} fillOpacity={0.08} />
             </G>
+            <JerseyLettering id={id} uniform={uniform} side={side} name={name} number={number} />
             <Path d={shapes.SILHOUETTE} fill={`url(#${id}round)`} />
             <Path
                 d={shapes.SILHOUETTE}
@@ -71,7 +72,6 @@ export const Jersey = memo(function Jersey({ uniform, side, size, name, number }
                 strokeWidth={220 / size}
                 strokeLinejoin="round"
             />
-            <JerseyLettering id={id} uniform={uniform} side={side} name={name} number={number} />
         </Svg>
     );
 });

@@ -33,7 +33,8 @@ export function JerseyLettering({ id, uniform, side, name = '', number }: Props)
     const layout = LAYOUTS[side];
     const { lines, size } = fitLettering(name, layout.name);
     const firstBaseline = layout.name.middle + (size * (CAP_HEIGHT - (lines.length - 1) * LINE_HEIGHT)) / 2;
-    const outline = letteringOutline(uniform);
+    // An edge in the cloth's own colour keeps pinstripes from running into the letters.
+    const outline = letteringOutline(uniform) ?? (uniform.pattern === 'pinstripe' ? uniform.primary : undefined);
 
     const letter = (paint: (fontSize: number) => TextProps): ReactElement => {
         const type = (fontSize: number): TextProps => ({

@@ -1,0 +1,1 @@
+export { UniformScreen as default } from '../src/screens/uniform/UniformScreen';
