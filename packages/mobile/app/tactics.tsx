@@ -1,0 +1,1 @@
+export { TacticsScreen as default } from '../src/screens/tactics/TacticsScreen';
