@@ -18,7 +18,7 @@ export function battingText({ batting }: PlayerGame, t: Translate): string {
     if (!batting) return '';
     return dotted(
         batting.pa > 0 && t('games.line.hits', { hits: batting.h, atBats: batting.ab }),
-        ...BATTING_HIGHLIGHTS.map((figure) => batting[figure] > 0 && t(`games.line.batting.${figure}`, { total: batting[figure] }))
+        ...BATTING_HIGHLIGHTS.map((figure) => batting[figure] > 0 && t(`games.line.batting.${figure}`, { count: batting[figure] }))
     );
 }
 

@@ -49,6 +49,7 @@ function LimitRow({
 function Figures({ limits, onChange }: { limits: PitchLimits; onChange: (limits: PitchLimits) => void }): ReactElement {
     const { t } = useTranslation();
     const { ageGroup, dailyMaximum, restBands } = limits;
+    const lastBand = Math.max(...restBands);
     const withinReach = restBands.filter((_, days) => (restBands[days - 1] ?? 0) < dailyMaximum);
     return (
         <Card rows title={t('pitching.limits.figures')}>
@@ -65,6 +66,7 @@ function Figures({ limits, onChange }: { limits: PitchLimits; onChange: (limits:
                     onChange={(most) => onChange(withRestBand(limits, days, most))}
                 />
             ))}
+            {lastBand < dailyMaximum && <ListRow title={t('pitching.card.rest', { count: restBands.length })} trailing={<AppText color="muted">{t('pitching.limits.from', { pitches: lastBand + 1 })}</AppText>} />}
             {!followsPreset(limits) && (
                 <ListRow
                     icon="restore"

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppBar, Button, Columns, Footer, Notice, Screen, ScrollBody, TopTabs } from '../../components/common';
+import { useToday } from '../../components/dates/useToday';
 import { FinalScoreFields, GameFields } from '../../components/games/setup/GameFields';
 import { useGameForm } from '../../components/games/setup/gameForm';
 import { LineupField } from '../../components/games/setup/LineupField';
@@ -39,7 +40,9 @@ export function GameSetupScreen(): ReactElement {
 
     const planned = { opponent: fixture?.opponent ?? '', date: fixture?.start ?? openedAt, homeAway: fixture?.homeAway ?? 'home' };
     const { control, handleSubmit, formState } = useGameForm(planned, scoreOnly);
-    const choice = useLineupChoice(dayOf(useWatch({ control, name: 'date' })), lineupId);
+    const day = dayOf(useWatch({ control, name: 'date' }));
+    const dateHint = day !== useToday() && team.pitchLimits && !scoreOnly ? t('games.setup.notToday') : undefined;
+    const choice = useLineupChoice(day, lineupId);
     const leave = useDiscardGuard(formState.isDirty);
 
     const save = handleSubmit((facts) => {
@@ -51,7 +54,7 @@ export function GameSetupScreen(): ReactElement {
     });
 
     const fields = (
-        <GameFields control={control} knownOpponents={opponents}>
+        <GameFields control={control} knownOpponents={opponents} dateHint={dateHint}>
             {scoreOnly ? <FinalScoreFields control={control} /> : <InningsField value={innings} onChange={setInnings} />}
         </GameFields>
     );

@@ -6,10 +6,10 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { AppBar, Button, Footer, Notice, Screen } from '../../components/common';
+import { AppBar, Button, Footer, Screen } from '../../components/common';
 import type { Defense } from '../../components/field/defense';
 import { DefenseEditor } from '../../components/field/DefenseEditor';
-import { dotted } from '../../components/games/dotted';
+import { BatteryWarnings } from '../../components/pitching/BatteryWarnings';
 import { goBack } from '../../hooks/goBack';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { playingDay } from '../../state/games/playingDay';
@@ -25,11 +25,12 @@ function GameDefense({ game }: { game: Game }): ReactElement {
     const dispatch = useAppDispatch();
     const { name: teamName, uniform } = useGameTeam(game);
     const rostered = useAppSelector((state) => state.players.records);
-    const { pitching, catching } = useRestMarks(game.teamId, playingDay(game));
+    const marks = useRestMarks(game.teamId, playingDay(game));
     const { us } = foldGame(game).now;
     const [slots, setSlots] = useState(us.field);
     const [formation, setFormation] = useState(us.formation);
     const hasChanges = formation !== us.formation || !shallowEqual(slots, us.field);
+    const reliever = slots.P === us.field.P ? undefined : slots.P;
     const leave = useDiscardGuard(hasChanges);
 
     const defense = useMemo((): Defense => {
@@ -37,8 +38,8 @@ function GameDefense({ game }: { game: Game }): ReactElement {
             ({ id, name = '', number = 0 }) => rostered[id] ?? createPlayer({ id, teamId: game.teamId, name, number })
         );
         const dh = game.setup.us.field.DH ? 'optional' : undefined;
-        return { slots, formation, players, names: shortNames(players), uniform, dh, restNotes: pitching };
-    }, [us, rostered, game, slots, formation, uniform, pitching]);
+        return { slots, formation, players, names: shortNames(players), uniform, dh, restNotes: marks.pitching };
+    }, [us, rostered, game, slots, formation, uniform, marks]);
     const move = useCallback((playerId: string, to: Place) => setSlots((before) => moveInSlots(before, playerId, to)), [setSlots]);
 
     const save = (): void => {
@@ -50,9 +51,7 @@ function GameDefense({ game }: { game: Game }): ReactElement {
         <Screen>
             <AppBar back title={t('people.defense.title')} subtitle={teamName} />
             <DefenseEditor defense={defense} onMove={move} onFormationChange={setFormation} />
-            {slots.C !== undefined && slots.C in catching && (
-                <Notice tone="warning" message={dotted(defense.names[slots.C], catching[slots.C])} style={styles.notice} />
-            )}
+<BatteryWarnings slots={{ C: slots.C, P: reliever }} marks={marks} names={defense.names} style={styles.notice} />
             <Footer>
                 <Button label={t('common.save')} onPress={save} />
             </Footer>

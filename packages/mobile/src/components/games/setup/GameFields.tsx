@@ -12,12 +12,13 @@ import { OpponentField } from './OpponentField';
 interface Props extends PropsWithChildren {
     control: GameFormControl;
     knownOpponents?: readonly string[];
+    dateHint?: string;
     /** After the first pitch, home and away can no longer swap. */
     sidesSettled?: boolean;
 }
 
 /** Who, when and where, for a new game or an edited one. */
-export function GameFields({ control, knownOpponents = [], sidesSettled, children }: Props): ReactElement {
+export function GameFields({ control, knownOpponents = [], dateHint, sidesSettled, children }: Props): ReactElement {
     const { t } = useTranslation();
     const { value: date, onChange: setDate } = useController({ control, name: 'date' }).field;
     const { value: homeAway, onChange: setHomeAway } = useController({ control, name: 'homeAway' }).field;
@@ -26,7 +27,7 @@ export function GameFields({ control, knownOpponents = [], sidesSettled, childre
     return (
         <Card>
             <OpponentField control={control} known={knownOpponents} />
-            <DateTimeField label={t('games.setup.date')} value={date} onChange={setDate} />
+            <DateTimeField label={t('games.setup.date')} hint={dateHint} value={date} onChange={setDate} />
             {!sidesSettled && (
                 <Labelled label={t('games.setup.side')} hint={t(`games.setup.bats.${homeAway}`)}>
                     <Segmented label={t('games.setup.side')} options={sides} value={homeAway} onChange={setHomeAway} />

@@ -8,7 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTeamSelector } from '../../../hooks/useActiveTeam';
 import { selectRoster, selectShortNames } from '../../../state/players/selectors';
 import { AppText, Card, Chip, ChipRow, Notice, SectionLabel, SwitchRow } from '../../common';
-import { dotted } from '../dotted';
+import { BatteryWarnings } from '../../pitching/BatteryWarnings';
+import { AttendanceRow } from './AttendanceRow';
 import type { LineupChoice } from './useLineupChoice';
 
 const LINEUPS_AT_FIRST = 3;
@@ -40,25 +41,14 @@ function OrderPreview({ lineup }: { lineup: Lineup }): ReactElement {
     );
 }
 
-function Warnings({ chosen, marks }: LineupChoice): ReactElement {
-    const { t } = useTranslation();
-    const names = useTeamSelector(selectShortNames);
-    const { P = '', C = '' } = chosen.slots;
-    const open = openPositions(chosen).join(', ');
-    const warnings = [
-        open && t('games.setup.openPositions', { positions: open }),
-        marks.pitching[P] && dotted(names[P], marks.pitching[P]),
-        marks.catching[C] && dotted(names[C], marks.catching[C]),
-    ];
-    return <>{warnings.map((message) => (message ? <Notice key={message} tone="warning" message={message} /> : null))}</>;
-}
-
 export function LineupField({ choice }: { choice: LineupChoice }): ReactElement {
     const { t } = useTranslation();
     const roster = useTeamSelector(selectRoster);
+    const names = useTeamSelector(selectShortNames);
     const [showsAll, setShowsAll] = useState(false);
     const { chosen, saved, auto, choose, setEveryoneBats } = choice;
-    const offered = saved.filter((lineup, index) => showsAll || index < LINEUPS_AT_FIRST || lineup === chosen);
+    const offered = saved.filter((lineup, index) => showsAll || index < LINEUPS_AT_FIRST || lineup.id === chosen.id);
+    const open = openPositions(chosen);
 
     if (roster.length === 0) {
         return (
@@ -80,7 +70,7 @@ export function LineupField({ choice }: { choice: LineupChoice }): ReactElement 
                             exclusive
                             icon={lineup === auto ? 'auto-fix' : undefined}
                             label={lineup.name}
-                            selected={lineup === chosen}
+                            selected={lineup.id === chosen.id}
                             onPress={() => choose(lineup.id)}
                         />
                     ))}
@@ -88,11 +78,13 @@ export function LineupField({ choice }: { choice: LineupChoice }): ReactElement 
                         <Chip label={t('games.setup.moreLineups')} onPress={() => setShowsAll(true)} />
                     )}
                 </ChipRow>
-                <Warnings {...choice} />
+                {open.length > 0 && <Notice tone="warning" message={t('games.setup.openPositions', { positions: open.join(', ') })} />}
+<BatteryWarnings slots={chosen.slots} marks={choice.marks} names={names} />
                 <OrderPreview lineup={chosen} />
             </View>
-            {chosen === auto && roster.length > FIELD_POSITIONS.length && (
-                <SwitchRow title={t('games.setup.everyoneBats')} value={auto.orderMode === 'everyone'} onChange={setEveryoneBats} />
+            <AttendanceRow {...choice} />
+{chosen.id === auto.id && roster.length > FIELD_POSITIONS.length && (
+                <SwitchRow icon="baseball-bat" title={t('games.setup.everyoneBats')} value={auto.orderMode === 'everyone'} onChange={setEveryoneBats} />
             )}
         </Card>
     );

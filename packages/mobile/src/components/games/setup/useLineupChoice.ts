@@ -6,14 +6,17 @@ import { useActiveTeam, useTeamSelector } from '../../../hooks/useActiveTeam';
 import { selectLineups } from '../../../state/lineups/selectors';
 import { useRestMarks, type RestMarks } from '../../../state/pitching/useRestMarks';
 import { selectRoster } from '../../../state/players/selectors';
+import { withAbsences } from './withAbsences';
 
 export interface LineupChoice {
+    /** As it takes the field, without those who are absent. */
     chosen: Lineup;
     /** Most recently used first. */
     saved: Lineup[];
     auto: Lineup;
     marks: RestMarks;
     choose: (lineupId: string) => void;
+    setAbsent: (playerIds: string[]) => void;
     setEveryoneBats: (everyoneBats: boolean) => void;
 }
 
@@ -25,17 +28,19 @@ export function useLineupChoice(day: Day, askedId?: string): LineupChoice {
     const lineups = useTeamSelector(selectLineups);
     const marks = useRestMarks(teamId, day);
     const [chosenId, choose] = useState(askedId);
+    const [absent, setAbsent] = useState<string[]>();
     const [everyoneBats, setEveryoneBats] = useState(lineups[0]?.orderMode === 'everyone');
 
     const auto = useMemo(() => {
         const orderMode = everyoneBats ? 'everyone' : 'nine';
         return autoLineup(
-            createLineup({ id: 'auto', teamId, name: t('games.setup.auto'), updatedAt: createdAt, orderMode }),
+            createLineup({ id: 'auto', teamId, name: t('games.setup.auto'), updatedAt: createdAt, orderMode, absent: absent ?? [] }),
             roster,
             marks.resting
         );
-    }, [createdAt, everyoneBats, marks, roster, t, teamId]);
+    }, [absent, createdAt, everyoneBats, marks, roster, t, teamId]);
     const saved = lineups.filter(({ slots }) => Object.keys(slots).length > 0);
-    const chosen = saved.find(({ id }) => !chosenId || id === chosenId) ?? auto;
-    return { chosen, saved, auto, marks, choose, setEveryoneBats };
+    const picked = saved.find(({ id }) => !chosenId || id === chosenId) ?? auto;
+    const chosen = absent ? withAbsences(picked, roster, absent, marks.resting) : picked;
+    return { chosen, saved, auto, marks, choose, setAbsent, setEveryoneBats };
 }
