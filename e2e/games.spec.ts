@@ -7,7 +7,10 @@ import { boxRows, finishRatings, gameCard, sheetRow, startGame, toggle } from '.
 import { chooseFromMore, endGame, expectCount, expectRow, press } from './support/live';
 
 // Okafor doubles and Kim homers; the Hawks get one back.
-const WON = recordEvent(foxesGame({ keys: ['double', 'homeRun', 'strikeout', 'out', 'out', 'homeRun', 'walk', 'strikeout', 'out', 'out'] }), END_GAME);
+const WON = recordEvent(
+    foxesGame({ keys: ['double', 'homeRun', 'strikeout', 'out', 'out', 'homeRun', 'walk', 'strikeout', 'out', 'out'] }),
+    END_GAME
+);
 
 async function chooseFromMenu(page, action) {
     await button(page, 'More options').tap();
@@ -110,7 +113,9 @@ test('a final game shows both box scores and its scoring plays, and can be edite
     await openApp(page, '/games', { game: [WON] });
     await gameCard(page, 'Harbor Hawks').tap();
     await expect(shown(page, 'Final/1')).toBeVisible();
-    expect(await boxRows(page, 'Riverside Foxes', 'Batting')).toEqual(expect.arrayContaining(['Kim 1 1 1 2 0 0', 'Totals 5 2 2 2 0 1']));
+    expect(await boxRows(page, 'Riverside Foxes', 'Batting')).toEqual(
+        expect.arrayContaining(['Kim 1 1 1 2 0 0', 'Totals 5 2 2 2 0 1'])
+    );
     expect(await boxRows(page, 'Riverside Foxes', 'Pitching')).toContain('Tanaka 1.0 1 1 1 1 1 10+');
     expect(await boxRows(page, 'Harbor Hawks', 'Batting')).toContain('Totals 4 1 1 1 1 1');
     await tab(page, 'Plays').tap();

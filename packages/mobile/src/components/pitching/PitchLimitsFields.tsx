@@ -66,7 +66,12 @@ function Figures({ limits, onChange }: { limits: PitchLimits; onChange: (limits:
                     onChange={(most) => onChange(withRestBand(limits, days, most))}
                 />
             ))}
-            {lastBand < dailyMaximum && <ListRow title={t('pitching.card.rest', { count: restBands.length })} trailing={<AppText color="muted">{t('pitching.limits.from', { pitches: lastBand + 1 })}</AppText>} />}
+            {lastBand < dailyMaximum && (
+                <ListRow
+                    title={t('pitching.card.rest', { count: restBands.length })}
+                    trailing={<AppText color="muted">{t('pitching.limits.from', { pitches: lastBand + 1 })}</AppText>}
+                />
+            )}
             {!followsPreset(limits) && (
                 <ListRow
                     icon="restore"

@@ -9,6 +9,7 @@ import { AppBar, Button, CONTENT_MAX_WIDTH, Footer, NARROW_MAX_WIDTH, Notice, Sc
 import { dotted } from '../../components/games/dotted';
 import { gameTitle } from '../../components/games/gameWords';
 import { BoxScorePane } from '../../components/games/summary/BoxScorePane';
+import { PlaysPane } from '../../components/games/summary/PlaysPane';
 import { RatingsPane } from '../../components/games/summary/RatingsPane';
 import { ScoreHeader } from '../../components/games/summary/ScoreHeader';
 import { SummaryActions } from '../../components/games/summary/SummaryActions';
@@ -17,8 +18,8 @@ import { continueGame } from '../../state/games/thunks';
 import { useAppDispatch } from '../../state/hooks';
 import { GameRoute } from './GameRoute';
 
-const TABS = ['box', 'ratings'] as const;
-const PANES = { box: BoxScorePane, ratings: RatingsPane };
+const TABS = ['box', 'plays', 'ratings'] as const;
+const PANES = { box: BoxScorePane, plays: PlaysPane, ratings: RatingsPane };
 
 function Summary({ game }: { game: Game }): ReactElement {
     const { t } = useTranslation();
@@ -71,8 +72,8 @@ function Summary({ game }: { game: Game }): ReactElement {
                     {misfits > 0 && (
                         <Notice
                             tone="warning"
-                            message={t('games.summary.misfits', { count: misfits })}
-                            action={{ label: t('games.summary.review'), onPress: () => router.navigate(`/game/${game.id}/log`) }}
+                            message={t('corrections.misfitCount', { count: misfits })}
+                            action={{ label: t('corrections.review'), onPress: () => router.navigate(`/game/${game.id}/log`) }}
                         />
                     )}
                     <Pane game={game} />

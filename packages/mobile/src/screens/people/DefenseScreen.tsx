@@ -51,7 +51,7 @@ function GameDefense({ game }: { game: Game }): ReactElement {
         <Screen>
             <AppBar back title={t('people.defense.title')} subtitle={teamName} />
             <DefenseEditor defense={defense} onMove={move} onFormationChange={setFormation} />
-<BatteryWarnings slots={{ C: slots.C, P: reliever }} marks={marks} names={defense.names} style={styles.notice} />
+            <BatteryWarnings slots={{ C: slots.C, P: reliever }} marks={marks} names={defense.names} style={styles.notice} />
             <Footer>
                 <Button label={t('common.save')} onPress={save} />
             </Footer>

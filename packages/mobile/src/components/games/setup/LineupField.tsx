@@ -78,13 +78,20 @@ export function LineupField({ choice }: { choice: LineupChoice }): ReactElement 
                         <Chip label={t('games.setup.moreLineups')} onPress={() => setShowsAll(true)} />
                     )}
                 </ChipRow>
-                {open.length > 0 && <Notice tone="warning" message={t('games.setup.openPositions', { positions: open.join(', ') })} />}
-<BatteryWarnings slots={chosen.slots} marks={choice.marks} names={names} />
+                {open.length > 0 && (
+                    <Notice tone="warning" message={t('games.setup.openPositions', { positions: open.join(', ') })} />
+                )}
+                <BatteryWarnings slots={chosen.slots} marks={choice.marks} names={names} />
                 <OrderPreview lineup={chosen} />
             </View>
             <AttendanceRow {...choice} />
-{chosen.id === auto.id && roster.length > FIELD_POSITIONS.length && (
-                <SwitchRow icon="baseball-bat" title={t('games.setup.everyoneBats')} value={auto.orderMode === 'everyone'} onChange={setEveryoneBats} />
+            {chosen.id === auto.id && roster.length > FIELD_POSITIONS.length && (
+                <SwitchRow
+                    icon="baseball-bat"
+                    title={t('games.setup.everyoneBats')}
+                    value={auto.orderMode === 'everyone'}
+                    onChange={setEveryoneBats}
+                />
             )}
         </Card>
     );

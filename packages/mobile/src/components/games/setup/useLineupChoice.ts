@@ -34,7 +34,14 @@ export function useLineupChoice(day: Day, askedId?: string): LineupChoice {
     const auto = useMemo(() => {
         const orderMode = everyoneBats ? 'everyone' : 'nine';
         return autoLineup(
-            createLineup({ id: 'auto', teamId, name: t('games.setup.auto'), updatedAt: createdAt, orderMode, absent: absent ?? [] }),
+            createLineup({
+                id: 'auto',
+                teamId,
+                name: t('games.setup.auto'),
+                updatedAt: createdAt,
+                orderMode,
+                absent: absent ?? [],
+            }),
             roster,
             marks.resting
         );

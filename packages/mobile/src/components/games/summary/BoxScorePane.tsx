@@ -122,4 +122,6 @@ export function BoxScorePane({ game }: { game: Game }): ReactElement {
     );
 }
 
-const styles = StyleSheet.create({ notes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.xs, paddingHorizontal: space.md } });
+const styles = StyleSheet.create({
+    notes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.xs, paddingHorizontal: space.md },
+});
