@@ -20,7 +20,8 @@ import {
     START_GAME,
     type VariantId,
 } from '@rosinbook/shared/game';
-import { seededRandom } from './seededRandom';
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { mersenne } from 'pure-rand/generator/mersenne';
 
 interface Simulation {
     seed: number;
@@ -108,7 +109,8 @@ function stealAttempt(now: Situation, random: Random): JournalEvent | undefined 
 
 /** Plays a plausible youth game, pitch by pitch, through the same functions as the scoring screen. */
 export function simulateGame(start: Game, { seed, until, edge = 1.1 }: Simulation): Game {
-    const random = seededRandom(seed);
+    const generator = mersenne(seed);
+    const random: Random = () => uniformFloat64(generator);
     let game = start.state === 'inProgress' ? start : recordEvent(start, START_GAME);
     const now = (): Situation => foldGame(game).now;
     const record = (event: JournalEvent | undefined): boolean => {

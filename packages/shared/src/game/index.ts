@@ -13,13 +13,14 @@ export {
     type Situation,
     type Spot,
 } from './fold/situation';
-export type { Misfit, Run, Step } from './fold/step';
+export { type Misfit, playedHalves, type Run, type Step } from './fold/step';
 export * from './game';
 export * from './model/events';
 export * from './model/journal';
 export * from './model/rules';
 export * from './model/setup';
 export * from './reports/boxScore';
+export { earnedByRule } from './reports/earnedRuns';
 export { type BattingLine, type PitchingLine, sumBatting, sumPitching } from './reports/lines';
 export { type LineCell, type LineScore, lineScore, type LineScoreRow, type SideLine } from './reports/lineScore';
 export * from './reports/playingTime';

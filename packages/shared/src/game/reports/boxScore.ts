@@ -37,13 +37,16 @@ export interface SideBox {
     unassignedOuts: number;
 }
 
-function positionsPlayed({ steps, now }: Fold, side: Side): (playerId: string) => Position[] {
-    const fields = [...new Set(steps.filter((step) => step.played).map((step) => step.before[side].field)).add(now[side].field)];
-    return (playerId) => [...new Set(fields.flatMap((field) => POSITIONS.filter((position) => field[position] === playerId)))];
-}
+function battingRows({ steps, now }: Fold, side: Side, { batting, unassignedOuts }: Tally): BattingRow[] {
+    // Someone who was replaced or left before anything happened did not play.
+    const moments = [...steps.filter((step) => step.played).map((step) => step.before[side]), now[side]];
+    const fields = [...new Set(moments.map(({ field }) => field))];
+    const spots = [...new Set(moments.map(({ order }) => order))].flat();
+    const wasInOrder = (id: string): boolean => spots.some(({ playerId, vacated }) => playerId === id && !vacated);
+    const positionsOf = (id: string): Position[] => [
+        ...new Set(fields.flatMap((field) => POSITIONS.filter((at) => field[at] === id))),
+    ];
 
-function battingRows(fold: Fold, side: Side, { batting, unassignedOuts }: Tally): BattingRow[] {
-    const positionsOf = positionsPlayed(fold, side);
     const rows = new Map<string, BattingRow>();
     const add = (playerId: string, slot?: number, substitute = false): void => {
         if (rows.has(playerId)) return;
@@ -55,8 +58,8 @@ function battingRows(fold: Fold, side: Side, { batting, unassignedOuts }: Tally)
             line: batting.get(playerId) ?? emptyBatting(),
         });
     };
-    fold.now[side].order.forEach(({ earlier, playerId }, index) =>
-        [...earlier, playerId].forEach((id, turn) => add(id, index + 1, turn > 0))
+    now[side].order.forEach(({ earlier, playerId }, index) =>
+        [...earlier, playerId].filter(wasInOrder).forEach((id, turn) => add(id, index + 1, turn > 0))
     );
     for (const playerId of batting.keys()) if (playerId !== UNASSIGNED) add(playerId);
     if (batting.has(UNASSIGNED) || unassignedOuts > 0) add(UNASSIGNED);

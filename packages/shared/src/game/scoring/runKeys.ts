@@ -1,8 +1,8 @@
 import { sendTo } from '../fold/baseRunning';
 import type { Fold } from '../fold/foldGame';
-import type { Situation } from '../fold/situation';
+import { type Runner, runnerOn, type Situation } from '../fold/situation';
 import { playedHalves, type Step } from '../fold/step';
-import { type GameEvent, HOME, type Move, PLATE, type PlayEvent } from '../model/events';
+import { type GameEvent, HOME, type Move, type PlayEvent } from '../model/events';
 import { editEvent, insertEvent, type JournalEvent } from '../model/journal';
 import { UNASSIGNED } from '../model/setup';
 import { asEvent, runnersPlay } from './defaultPlays';
@@ -21,7 +21,7 @@ const withRbi = (play: PlayEvent, from: number, rbi: Move['rbi']): PlayEvent =>
     asEvent({ ...play, moves: play.moves.map((move) => (move.from === from ? { ...move, rbi } : move)) });
 
 /** The lead runner scores by himself. With the bases empty, the side gets a run. */
-export function leadRunnerScores(now: Situation, rbi?: true): GameEvent {
+function leadRunnerScores(now: Situation, rbi?: true): GameEvent {
     const play = runnersPlay(now);
     const [lead] = play.moves;
     return lead ? { ...play, moves: [{ ...sendTo(lead, HOME), rbi }] } : { type: 'RUN', side: now.batting };
@@ -57,17 +57,16 @@ function creditRun(step: Step, batterId: string): KeyPress | undefined {
 export function pressRbi({ now, steps }: Fold): KeyPress {
     const nothing: KeyPress = { refusal: 'noRunToCredit' };
     const half = playedHalves(steps).at(-1) ?? [];
-    const turn = half.findLast(({ play }) => play && play.type !== 'RUNNERS')?.play;
+    const turn = half.findLast(({ play }) => play && play.type !== 'RUNNERS');
     if (!turn) return nothing;
 
     const uncredited = half.findLast(({ runs }) => runs.some(({ rbiTo }) => rbiTo === undefined));
-    if (uncredited) return creditRun(uncredited, turn.batterId ?? UNASSIGNED) ?? nothing;
+    if (uncredited) return creditRun(uncredited, turn.play?.batterId ?? UNASSIGNED) ?? nothing;
 
     const last = half.findLast(({ play, event }) => play || event.type === 'PLACE' || (event.type === 'SET' && event.runners));
-    if (last?.play) {
-        const lead = leadRunnerOf(last.play);
-        // A batter drives himself in only with a home run.
-        return lead && lead.from !== PLATE ? scoreOnPlay(last, last.play, lead, true) : nothing;
-    }
-    return now.runners.length > 0 ? { event: leadRunnerScores(now, true) } : nothing;
+    // A batter drives himself in only with a home run.
+    const isAnother = (runner: Runner | undefined): boolean => runner !== undefined && runner.trip !== String(turn.id);
+    if (!last?.play) return isAnother(now.runners[0]) ? { event: leadRunnerScores(now, true) } : nothing;
+    const lead = leadRunnerOf(last.play);
+    return lead && isAnother(runnerOn(last.before, lead.from)) ? scoreOnPlay(last, last.play, lead, true) : nothing;
 }
