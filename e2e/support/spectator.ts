@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { pressKey, recordEvent, type Game, type ScoringKey } from '@rosinbook/shared/game';
+import type { Game } from '@rosinbook/shared/game';
 import type { Team } from '@rosinbook/shared/team';
 import { apiUrlBeside } from '../../dev/api/address';
 import { goLive, type ScriptedCoach } from '../../dev/api/scriptedCoach';
@@ -17,9 +17,6 @@ export const plays = (page: Page) => page.getByRole('region', { name: 'Play-by-p
 
 /** Reconnecting, stopped or suspended. Empty while all is well. */
 export const notice = (page: Page) => page.getByRole('status');
-
-export const scored = (game: Game, ...keys: ScoringKey[]) =>
-    keys.reduce((now, key) => recordEvent(now, pressKey(now, key).event), game);
 
 /** Puts a switch in the page's socket. Call it before the page opens. */
 export async function switchableSocket(page: Page) {

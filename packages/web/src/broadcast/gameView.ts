@@ -1,5 +1,6 @@
 import { foldGame, lineScore, type GameState, type Scoresheet, type Side, type Situation } from '@rosinbook/shared/game';
 import type { BroadcastDetails, BroadcastStatus, WatchedGame } from '@rosinbook/shared/protocol';
+import { shortTeamNames } from '@rosinbook/shared/scoreboard';
 import { brand } from '@rosinbook/shared/theme';
 import { tokenColors, type TokenColors } from '@rosinbook/shared/uniform';
 
@@ -10,10 +11,10 @@ export interface GameView extends Scoresheet, Pick<BroadcastDetails, 'pitchLimit
     /** Someone is up. False from the last out, even before the coach ends the game. */
     inPlay: boolean;
     now: Situation;
-    teams: Record<Side, { name: string; colors: TokenColors }>;
+    teams: Record<Side, { name: string; shortName: string; colors: TokenColors }>;
 }
 
-const OPPONENT_COLORS: TokenColors = { fill: brand.navyGlow, text: brand.onNavy };
+const OPPONENT_COLORS: TokenColors = { fill: brand.navyOutline, text: brand.onNavy };
 
 function phaseOf(state: GameState, status: BroadcastStatus): Phase {
     if (state === 'final' || status === 'ended') return 'final';
@@ -23,7 +24,11 @@ function phaseOf(state: GameState, status: BroadcastStatus): Phase {
 export function viewOf({ details, journal, status }: WatchedGame): GameView {
     const { setup, teamName, opponent, uniform, pitchLimit, youtubeId } = details;
     const { now, state } = foldGame({ setup, journal });
-    const teams = { us: { name: teamName, colors: tokenColors(uniform) }, them: { name: opponent, colors: OPPONENT_COLORS } };
+    const short = shortTeamNames({ us: teamName, them: opponent });
+    const teams = {
+        us: { name: teamName, shortName: short.us, colors: tokenColors(uniform) },
+        them: { name: opponent, shortName: short.them, colors: OPPONENT_COLORS },
+    };
     const phase = phaseOf(state, status);
     const inPlay = phase !== 'final' && lineScore({ setup, journal }).current !== undefined;
     return { setup, journal, phase, inPlay, now, teams, pitchLimit, youtubeId };

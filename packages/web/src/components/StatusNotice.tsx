@@ -11,7 +11,7 @@ import { Icon } from './common';
 interface Props {
     phase: Phase;
     outage?: Outage;
-    /** Floats at the foot of the window, where its coming and going moves nothing. */
+    /** An outage floats at the foot of the window, where its coming and going moves nothing. */
     pinned: boolean;
 }
 
@@ -21,7 +21,7 @@ export function StatusNotice({ phase, outage, pinned }: Props): ReactElement {
     const reason = outage ?? phase;
     const { text, fill } = toneColors(color, outage ? 'warning' : 'primary');
     return (
-        <Place role="status" data-pinned={pinned}>
+        <Place role="status" data-pinned={pinned && outage !== undefined}>
             {reason !== 'live' && reason !== 'final' && (
                 <Notice style={{ color: text, background: fill }}>
                     <Icon path={outage ? mdiWifiOff : mdiPauseCircleOutline} />
@@ -41,6 +41,8 @@ const Place = styled.div({
         bottom: TAB_BAR_HEIGHT,
         zIndex: 1,
         order: 1,
+        paddingBottom: space.sm,
+        filter: `drop-shadow(0 4px 8px ${color.shadow})`,
         pointerEvents: 'none',
         [media.wide]: { bottom: space.sm },
     },
@@ -50,11 +52,10 @@ const Notice = styled.div({
     alignItems: 'center',
     gap: space.md,
     maxWidth: rem(560),
-    margin: `${space.sm}px auto`,
+    margin: `${space.md}px auto 0`,
     padding: `${space.sm}px ${space.md}px`,
     border: '1px solid',
     borderRadius: radius.md,
-    boxShadow: `0 4px 16px ${color.shadow}`,
     pointerEvents: 'auto',
     p: { fontSize: rem(15) },
 });

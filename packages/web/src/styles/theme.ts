@@ -28,6 +28,8 @@ export const media = {
     hover: '@media (hover: hover)',
 } as const;
 
+export const CJK = '&:lang(ko), &:lang(ja), &:lang(zh)';
+
 /** The space at each side of the page: clear of a notch, and centring the content on a large screen. */
 export const GUTTER = `max(clamp(${space.md}px, 3vw, ${space.xl}px), env(safe-area-inset-left), (100% - ${PAGE_WIDTH}px) / 2)`;
 export const MASTHEAD_HEIGHT = 52;

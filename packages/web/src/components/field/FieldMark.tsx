@@ -1,5 +1,6 @@
 import styled from '@emotion/styled';
 import type { Box, Point } from '@rosinbook/shared/field';
+import type { GamePlayer } from '@rosinbook/shared/game';
 import { brand, radius } from '@rosinbook/shared/theme';
 import type { TokenColors } from '@rosinbook/shared/uniform';
 import type { ReactElement } from 'react';
@@ -11,8 +12,8 @@ interface Props {
     point: Point;
     /** The place and the player, in words. */
     label: string;
-    name?: string;
-    number?: number;
+    name: string;
+    player?: GamePlayer;
     colors: TokenColors;
     /** A position's code. */
     tag?: string;
@@ -21,17 +22,18 @@ interface Props {
 }
 
 /** A player on the ballpark. Keyed by player, it glides when the player moves. */
-export function FieldMark({ view, point, label, name, number, colors, tag, size }: Props): ReactElement {
+export function FieldMark({ view, point, label, name, player, colors, tag, size }: Props): ReactElement {
     const units = (length: number): string => `${(100 * length) / view.width}cqw`;
     const left = units(point.x - view.x);
     const top = units(point.y - view.y - size.disc / 2);
+    const isOnlyANumber = !player?.name && player?.number !== undefined;
     return (
         <Place style={{ left, top, width: units(size.label), fontSize: `min(${units(size.text)}, 1.125rem)` }}>
             <Spoken>{label}</Spoken>
             <Drawing aria-hidden>
-                <PlayerToken number={number} colors={colors} size={units(size.disc)} onField />
+                <PlayerToken number={player?.number} colors={colors} size={units(size.disc)} onField />
                 {tag && <Tag style={{ marginLeft: units(size.disc * 0.3) }}>{tag}</Tag>}
-                {name && <Name>{name}</Name>}
+                {!isOnlyANumber && <Name>{name}</Name>}
             </Drawing>
         </Place>
     );

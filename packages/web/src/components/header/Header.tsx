@@ -21,17 +21,17 @@ interface Props {
 }
 
 export function Header({ game, viewers, outage, tabs, pinned }: Props): ReactElement {
+    const showsInnings = tabs.current === 'live' || tabs.current === 'stats';
     return (
         <Frame pinned={pinned}>
-            <Masthead>
-                <LivePill phase={game.phase} viewers={viewers} outage={outage} />
-            </Masthead>
+            <Masthead>{game.phase !== 'final' && <LivePill phase={game.phase} viewers={viewers} outage={outage} />}</Masthead>
             <Board>
                 <ScoreBand pinned={pinned}>
                     <Score game={game} />
                 </ScoreBand>
-                <InningsBand shownOnPhones={tabs.current === 'live' || tabs.current === 'stats'}>
-                    <LineScore game={game} />
+                <InningsBand shownOnPhones={showsInnings}>
+                    {/* A hidden table cannot scroll to its inning, so it starts afresh when shown. */}
+                    <LineScore key={String(showsInnings)} game={game} />
                 </InningsBand>
             </Board>
             <TabBar tabs={tabs} />
@@ -59,7 +59,8 @@ const Board = styled.div({
     [media.desktop]: { gap: space.xl },
 });
 
-const Band = styled.div({ padding: `0 ${GUTTER}`, background: brand.navy, [media.wide]: { padding: 0 } });
+// The overlap closes the seam that a fractional height would leave.
+const Band = styled.div({ marginTop: -1, padding: `0 ${GUTTER}`, background: brand.navy, [media.wide]: { padding: 0 } });
 
 const ScoreBand = styled(Band)<{ pinned: boolean }>(({ pinned }) => ({
     position: pinned ? 'sticky' : 'static',

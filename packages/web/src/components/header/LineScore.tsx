@@ -51,7 +51,7 @@ export const LineScore = memo(function LineScore({ game }: { game: GameView }): 
                 <tbody>
                     {rows.map((row) => (
                         <tr key={row.side}>
-                            <Team scope="row">{game.teams[row.side].name}</Team>
+                            <Team scope="row">{game.teams[row.side].shortName}</Team>
                             {row.cells.map((cell, index) => (
                                 <Inning key={index} aria-current={playing?.side === row.side && playing.inning === index + 1}>
                                     {cell}
@@ -93,8 +93,8 @@ const Team = styled.th({
     ...oneLine,
     position: 'sticky',
     left: 0,
-    width: '30%',
-    minWidth: rem(72),
+    width: '26%',
+    minWidth: 68,
     maxWidth: 0,
     padding: `0 ${space.xs}px 0 0.6em`,
     fontSize: '0.9em',
@@ -102,7 +102,7 @@ const Team = styled.th({
     background: brand.navyDeep,
 });
 const Inning = styled.td({
-    minWidth: '1.05em',
+    minWidth: '1.1em',
     padding: '0 2px',
     '&[aria-current=true]': { borderRadius: radius.sm, color: brand.navy, background: `${brand.accent} padding-box` },
 });

@@ -1,7 +1,7 @@
 import { keyframes } from '@emotion/react';
 import styled from '@emotion/styled';
 import { mdiMenuDown, mdiMenuUp } from '@mdi/js';
-import { lineScore } from '@rosinbook/shared/game';
+import { halfName, inningName, lineScore } from '@rosinbook/shared/game';
 import { brand, space } from '@rosinbook/shared/theme';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,12 +19,11 @@ function Moment({ game }: { game: GameView }): ReactElement {
     if (!game.inPlay) return <Ending>{t('spectator.endOf', { innings: inningsPlayed })}</Ending>;
 
     const { half, inning } = game.now;
-    const nth = t('spectator.inning', { count: inning, ordinal: true });
     return (
         <>
-            <Inning role="img" aria-label={t(`spectator.half.${half}`, { inning: nth })}>
+            <Inning role="img" aria-label={halfName(game.now, t)}>
                 <Icon path={half === 'top' ? mdiMenuUp : mdiMenuDown} size="1em" />
-                {nth}
+                {inningName(inning, t)}
             </Inning>
             <CountLamps now={game.now} />
         </>
@@ -50,7 +49,9 @@ export const Score = memo(function Score({ game }: { game: GameView }): ReactEle
             <Teams aria-hidden>
                 {rows.map(({ side, runs }) => (
                     <div key={side}>
-                        <Team style={{ color: side === 'us' ? brand.accent : brand.onNavyMuted }}>{game.teams[side].name}</Team>
+                        <Team style={{ color: side === 'us' ? brand.accent : brand.onNavyMuted }}>
+                            {game.teams[side].shortName}
+                        </Team>
                         <Runs key={runs}>{runs}</Runs>
                     </div>
                 ))}
@@ -71,8 +72,8 @@ const Row = styled.div({
     [media.tiny]: { fontSize: rem(14) },
     [media.desktop]: { fontSize: rem(22), paddingRight: space.lg },
 });
-const Teams = styled.div({ display: 'grid', gridTemplateColumns: 'auto auto', gap: '0.9em' });
-const Team = styled.p({ ...font.condensed, ...oneLine, fontSize: '0.92em', letterSpacing: '0.03em', textTransform: 'uppercase' });
+const Teams = styled.div({ display: 'grid', gridTemplateColumns: 'auto auto', gap: '1.2em' });
+const Team = styled.p({ ...font.condensed, ...oneLine, letterSpacing: '0.03em', textTransform: 'uppercase' });
 const Runs = styled.p({
     ...font.figure,
     fontSize: '2.9em',

@@ -23,7 +23,8 @@ export function Defense({ game: { now, teams, inPlay }, side }: { game: GameView
                 {side === 'us' && <Formation>{t(`spectator.formation.${formation}`)}</Formation>}
             </Caption>
             <Ballpark view={FIELD_VIEWS.whole} headroom={340} label={t('spectator.defense')}>
-                {players.map(({ id, number }) => {
+                {players.map((player) => {
+                    const { id } = player;
                     const position = positionIn(field, id);
                     return (
                         position && (
@@ -33,7 +34,7 @@ export function Defense({ game: { now, teams, inPlay }, side }: { game: GameView
                                 point={FORMATION_POINTS[formation][position]}
                                 label={t('spectator.fielder', { position: t(`baseball.position.${position}`), name: nameOf(id) })}
                                 name={nameOf(id)}
-                                number={number}
+                                player={player}
                                 colors={teams[side].colors}
                                 tag={position}
                                 size={MARK}

@@ -1,12 +1,11 @@
 import { BASE_POINTS, FIELD_VIEWS } from '@rosinbook/shared/field';
-import { playerNames, playerOf } from '@rosinbook/shared/game';
+import { bagName, playerNames, playerOf } from '@rosinbook/shared/game';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GameView } from '../../broadcast/gameView';
 import { Ballpark } from '../field/Ballpark';
 import { FieldMark } from '../field/FieldMark';
 
-const BAGS = ['first', 'second', 'third'] as const;
 const MARK = { disc: 13.5, text: 4.6, label: 27 };
 
 export function Bases({ game: { now, teams } }: { game: GameView }): ReactElement {
@@ -19,7 +18,7 @@ export function Bases({ game: { now, teams } }: { game: GameView }): ReactElemen
             label={t(now.runners.length > 0 ? 'spectator.runners' : 'plays.basesEmpty')}
         >
             {now.runners.map(({ base, playerId, trip }) => {
-                const bag = BAGS[base - 1] ?? 'first';
+                const bag = bagName(base);
                 const name = nameOf(playerId);
                 return (
                     <FieldMark
@@ -28,7 +27,7 @@ export function Bases({ game: { now, teams } }: { game: GameView }): ReactElemen
                         point={BASE_POINTS[bag]}
                         label={t(`plays.standsOn.${bag}`, { name })}
                         name={name}
-                        number={playerOf(now, playerId)?.number}
+                        player={playerOf(now, playerId)}
                         colors={teams[now.batting].colors}
                         size={MARK}
                     />

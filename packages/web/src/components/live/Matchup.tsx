@@ -27,14 +27,15 @@ interface PersonProps {
 
 function PersonCard({ game: { now, teams }, side, playerId, title, children }: PropsWithChildren<PersonProps>): ReactElement {
     const { t } = useTranslation();
-    const player = playerOf(now, playerId);
+    const { name, number } = playerOf(now, playerId) ?? {};
+    // "25 Eli B.", "Hawks #14" or just "Batter 3".
+    const prefix = name || number === undefined ? number : teams[side].shortName;
     return (
         <Frame as="section" aria-label={title}>
             <SectionLabel>{title}</SectionLabel>
             <Name>
-                {player?.name && player.number} {playerNames(now, t, 'full')(playerId)}
+                {prefix} {playerNames(now, t)(playerId)}
             </Name>
-            {!player?.name && <Line>{teams[side].name}</Line>}
             {children}
         </Frame>
     );

@@ -1,6 +1,6 @@
 import styled from '@emotion/styled';
 import { mdiBaseballBat } from '@mdi/js';
-import { playLog } from '@rosinbook/shared/game';
+import { halfName, playLog } from '@rosinbook/shared/game';
 import { space } from '@rosinbook/shared/theme';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,9 +32,7 @@ export const PlayByPlay = memo(function PlayByPlay({ game }: { game: GameView })
             {halves.map(({ inning, half, batting, rows }) => (
                 <div key={`${half}${inning}`}>
                     <HalfHead>
-                        <SectionLabel>
-                            {t(`spectator.half.${half}`, { inning: t('spectator.inning', { count: inning, ordinal: true }) })}
-                        </SectionLabel>
+                        <SectionLabel>{halfName({ inning, half }, t)}</SectionLabel>
                         <Team>{game.teams[batting].name}</Team>
                     </HalfHead>
                     <Plays game={game} rows={rows} />

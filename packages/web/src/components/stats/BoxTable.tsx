@@ -3,7 +3,7 @@ import { mdiSubdirectoryArrowRight } from '@mdi/js';
 import { space, TOUCH_TARGET } from '@rosinbook/shared/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { color, media, rem } from '../../styles/theme';
+import { CJK, color, media, rem } from '../../styles/theme';
 import { Card, Icon } from '../common';
 import { Terms } from './Terms';
 
@@ -68,6 +68,7 @@ export function BoxTable({ title, columns, rows, totals }: Props): ReactElement 
 
 const Scroller = styled.div({
     overflowX: 'auto',
+    containerType: 'inline-size',
     'tbody tr > *, tfoot tr > *': { height: rem(40), borderTop: `1px solid ${color.hairline}` },
     'td:last-of-type, thead th:last-of-type': { paddingRight: space.sm },
     td: { padding: '0 2px', fontWeight: 600, whiteSpace: 'nowrap' },
@@ -88,8 +89,10 @@ const Head = styled.th({
     padding: `${space.xs}px 2px`,
     fontSize: rem(13),
     lineHeight: 1.15,
-    wordBreak: 'normal',
+    whiteSpace: 'nowrap',
     color: color.muted,
+    // Whole words head these columns. Where they do not fit side by side they stand upright, as in a printed box score.
+    [CJK]: { fontSize: rem(12), '@container (max-width: 22rem)': { writingMode: 'vertical-rl' } },
 });
 const Note = styled.span({ fontSize: rem(13), fontWeight: 500, color: color.muted });
 const Legend = styled.details({
