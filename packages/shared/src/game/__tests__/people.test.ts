@@ -80,7 +80,7 @@ test('someone who leaves is skipped, with or without an out, and can come back',
         .tap('single');
     expect([s.batter, s.offers, s.now.us.field.C]).toEqual(['cal', [], undefined]);
     s.tap('single').accept('automaticOut');
-    expect([s.batter, s.now.outs, s.batting('dee').pa, s.box.us.unassignedOuts, s.offers]).toEqual(['eli', 1, 0, 1, []]);
+    expect([s.batter, s.now.outs, s.box.us.battingTotal.pa, s.box.us.unassignedOuts, s.offers]).toEqual(['eli', 1, 2, 1, []]);
     expect(s.record(joinGame(s.now, 'us', s.player('ben'), true)).now.us.order[1]).toEqual({
         id: 'ben',
         playerId: 'ben',
