@@ -52,13 +52,16 @@ const HOME_PLATE = 'M48.8 85.2h2.4v1.2L50 87.6L48.8 86.4Z';
 // The corner bags lie inside the foul lines, not astride them.
 const BAGS = [{ x: first.x - 1.5, y: first.y }, second, { x: third.x + 1.5, y: third.y }].map(bag).join('');
 
-/** Back to front. The stands are painted over the grass instead of clipping it, so no SVG id is needed. */
+/** All that lies outside the wall. Painting it over a drawing does the work of a clip, with no SVG id. */
+export const STANDS: FieldShape = { d: BEYOND_ANY_VIEW + PARK_EDGE, fill: brand.surround, fillRule: 'evenodd' };
+
+/** Back to front. */
 export const BALLPARK: readonly FieldShape[] = [
     { d: PARK_EDGE, fill: brand.grass },
     { d: mownStripes(1), fill: brand.white, opacity: 0.055 },
     { d: mownStripes(-1), fill: brand.white, opacity: 0.055 },
     { d: PARK_EDGE + GRASS_EDGE, fill: WARNING_TRACK, fillRule: 'evenodd' },
-    { d: BEYOND_ANY_VIEW + PARK_EDGE, fill: brand.surround, fillRule: 'evenodd' },
+    STANDS,
     { d: PARK_EDGE, fill: 'none', stroke: WALL, strokeWidth: 1 },
     { d: INFIELD_DIRT, fill: brand.dirt, stroke: WORN_DIRT, strokeWidth: 0.4 },
     { d: circle(home, 7.6) + circle(first, 4.4) + circle(third, 4.4), fill: brand.dirt },

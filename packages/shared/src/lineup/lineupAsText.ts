@@ -8,7 +8,8 @@ const named = ({ name, number }: Player): string => `${name} #${number}`;
 /** For pasting into the team's chat. */
 export function lineupAsText(lineup: Lineup, roster: readonly Player[], teamName: string, t: Translate): string {
     const heading = [`${teamName} · ${lineup.name}`];
-    if (lineup.formation !== 'standard') heading.push(t(`lineup.formation.${lineup.formation}`));
+    if (lineup.formation !== 'standard')
+        heading.push(t('lineup.formation.named', { name: t(`lineup.formation.${lineup.formation}`) }));
 
     const order = battersInOrder(lineup, roster).map(
         ({ player, position, spot }) => `${spot + 1}. ${named(player)}${position ? ` · ${position}` : ''}`

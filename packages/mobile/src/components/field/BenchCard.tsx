@@ -12,7 +12,7 @@ import { usePlayerDrag } from './drag/usePlayerDrag';
 import { BENCH_CARD_HEIGHT } from './editorLayout';
 import { TokenBadge } from './TokenBadge';
 
-const TOKEN_SIZE = 34;
+const TOKEN_SIZE = 32;
 const TOKEN_CENTER = { tokenX: space.sm + TOKEN_SIZE / 2, tokenY: BENCH_CARD_HEIGHT / 2 };
 
 interface Props {
@@ -68,7 +68,7 @@ const useStyles = makeStyles((palette) => ({
         height: BENCH_CARD_HEIGHT,
         flexDirection: 'row',
         alignItems: 'center',
-        gap: space.sm,
+        gap: 6,
         paddingLeft: space.sm - 1,
         paddingRight: 2,
         borderRadius: radius.md,

@@ -1,4 +1,4 @@
-import type { Player } from '@rosinbook/shared/roster';
+import { FIELD_POSITIONS, type Player } from '@rosinbook/shared/roster';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, ChipRow, ListRow, SectionLabel, Sheet } from '../common';
@@ -12,12 +12,13 @@ interface Props {
     onClose: () => void;
 }
 
-/** Where a bench player can go in, his own positions first. */
+/** Where a bench player can go in: his own positions, then the open ones, then the rest. */
 export function BenchSheet({ player, defense, actions: { onMove, onToggleAbsent }, onClose }: Props): ReactElement {
     const { t } = useTranslation();
     const absent = defense.absent?.includes(player.id);
     const shown = shownPositions(defense);
-    const positions = [...new Set([...player.positions, ...shown])].filter((position) => shown.includes(position));
+    const vacant = FIELD_POSITIONS.filter((position) => !holderOf(defense, position));
+    const positions = [...new Set([...player.positions, ...vacant, ...shown])].filter((position) => shown.includes(position));
 
     return (
         <Sheet title={player.name} subtitle={defense.restNotes?.[player.id]} onClose={onClose}>
@@ -41,7 +42,7 @@ export function BenchSheet({ player, defense, actions: { onMove, onToggleAbsent 
                         <ListRow
                             key={position}
                             title={t(`baseball.position.${position}`)}
-                            detail={holderOf(defense, position)?.name}
+                            detail={holderOf(defense, position)?.name ?? t('lineup.sheet.vacant')}
                             trailing={rank >= 0 && <FitBadge fit={rank === 0 ? 'primary' : 'secondary'} />}
                             onPress={() => {
                                 onClose();

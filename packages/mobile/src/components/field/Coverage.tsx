@@ -1,15 +1,18 @@
-import { fieldingRange, FORMATION_POINTS, type FieldFrame } from '@rosinbook/shared/field';
+import { fieldingRange, FORMATION_POINTS, STANDS } from '@rosinbook/shared/field';
 import { FIELD_POSITIONS } from '@rosinbook/shared/roster';
 import { brand, radius, space, TOUCH_TARGET, withAlpha } from '@rosinbook/shared/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Path } from 'react-native-svg';
 import { AppText, Icon, Touchable } from '../common';
 import { holderOf, type Defense } from './defense';
+import { FieldLayer, type FieldLayerProps } from './FieldLayer';
 import { Gliding } from './Gliding';
 
 /** Dims the park and lights each fielder's range, so that the gaps stay dark. */
-export function Coverage({ defense, frame }: { defense: Defense; frame: FieldFrame }): ReactElement {
+export function Coverage({ defense, ...layer }: FieldLayerProps & { defense: Defense }): ReactElement {
+    const { frame } = layer;
     return (
         <View style={styles.shade}>
             {FIELD_POSITIONS.map((position) => {
@@ -26,6 +29,9 @@ export function Coverage({ defense, frame }: { defense: Defense; frame: FieldFra
                     />
                 );
             })}
+            <FieldLayer {...layer}>
+                <Path {...STANDS} />
+            </FieldLayer>
         </View>
     );
 }

@@ -13,25 +13,31 @@ import { shownPositions, type Defense, type DefenseActions } from './defense';
 import { Diamond } from './Diamond';
 import { CarriedToken } from './drag/CarriedToken';
 import { useDragSession } from './drag/useDragSession';
-import { editorLayout, HINT_HEIGHT } from './editorLayout';
+import { editorLayout, HINT_HEIGHT, RAIL_WIDTH } from './editorLayout';
 import { PositionSheet } from './PositionSheet';
 
 interface Props extends DefenseActions {
     defense: Defense;
+    /** A narrow column of buttons beside the field, for a screen too short to have them under it. */
+    rail?: ReactElement;
 }
 
-function SizedEditor({ defense, room, ...actions }: Props & { room: Size }): ReactElement {
+function SizedEditor({ defense, rail, room, ...actions }: Props & { room: Size }): ReactElement {
     const { t } = useTranslation();
     const [openPosition, setOpenPosition] = useState<Position>();
     const [openPlayer, setOpenPlayer] = useState<Player>();
     const { formation } = defense;
     const positions = shownPositions(defense);
     const hasFormationSwitch = actions.onFormationChange !== undefined;
+    const hasRail = rail !== undefined;
 
-    const layout = useMemo(() => editorLayout(room, hasFormationSwitch), [room, hasFormationSwitch]);
+    const layout = useMemo(() => editorLayout(room, hasFormationSwitch, hasRail), [room, hasFormationSwitch, hasRail]);
     const zones = useMemo(
         () => ({
-            slots: positions.map((position) => ({ position, ...toPixels(layout.frame, FORMATION_POINTS[formation][position]) })),
+            slots: positions.map((position) => ({
+                position,
+                ...toPixels(layout.field.frame, FORMATION_POINTS[formation][position]),
+            })),
             reach: layout.tokenSize,
         }),
         [positions, layout, formation]
@@ -54,14 +60,17 @@ function SizedEditor({ defense, room, ...actions }: Props & { room: Size }): Rea
                         />
                     </View>
                 )}
-                <Diamond
-                    defense={defense}
-                    layout={layout}
-                    slots={zones.slots}
-                    session={session}
-                    lifted={lifted}
-                    onPress={setOpenPosition}
-                />
+                <View style={styles.fieldRow}>
+                    <Diamond
+                        defense={defense}
+                        layout={layout}
+                        slots={zones.slots}
+                        session={session}
+                        lifted={lifted}
+                        onPress={setOpenPosition}
+                    />
+                    {rail && <View style={styles.rail}>{rail}</View>}
+                </View>
                 <View aria-live="polite" style={styles.hint}>
                     <AppText variant="caption" color="muted" align="center">
                         {t(untouched ? 'lineup.field.start' : `lineup.formationHint.${formation}`)}
@@ -100,5 +109,7 @@ const styles = StyleSheet.create({
     scroller: { flexGrow: 0 },
     content: { paddingHorizontal: space.md, paddingTop: space.sm },
     formations: { marginBottom: space.sm },
+    fieldRow: { flexDirection: 'row' },
+    rail: { width: RAIL_WIDTH, paddingLeft: space.xs },
     hint: { minHeight: HINT_HEIGHT, justifyContent: 'center' },
 });

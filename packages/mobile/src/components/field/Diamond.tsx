@@ -28,7 +28,8 @@ interface Props {
 export function Diamond({ defense, layout, slots, session, lifted, onPress }: Props): ReactElement {
     const { t } = useTranslation();
     const [showsCoverage, setShowsCoverage] = useState(false);
-    const { width, height, frame, tokenSize } = layout;
+    const { field, tokenSize } = layout;
+    const { width, height, frame } = field;
     const { fieldRef, target } = session;
     const positions = shownPositions(defense);
     const vacant = positions.filter((position) => !holderOf(defense, position));
@@ -44,8 +45,8 @@ export function Diamond({ defense, layout, slots, session, lifted, onPress }: Pr
             style={[styles.park, { width, height }]}
         >
             <Field view="whole" width={width} height={height} />
-            {begun && showsCoverage && <Coverage defense={defense} frame={frame} />}
-            <ShiftTrails formation={defense.formation} frame={frame} width={width} height={height} />
+            {begun && showsCoverage && <Coverage defense={defense} {...field} />}
+            <ShiftTrails formation={defense.formation} {...field} />
             {lifted &&
                 slots.map((slot) => (
                     <SlotHalo

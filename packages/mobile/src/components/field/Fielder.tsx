@@ -9,7 +9,7 @@ import { PlayerToken, Touchable } from '../common';
 import { fielderNotes, type Defense } from './defense';
 import type { DragSession } from './drag/useDragSession';
 import { usePlayerDrag } from './drag/usePlayerDrag';
-import { FielderMark, MARK_WIDTH, markBox } from './FielderMark';
+import { FielderMark, markBox, markWidth } from './FielderMark';
 import { Gliding } from './Gliding';
 import { TokenBadge } from './TokenBadge';
 
@@ -30,7 +30,7 @@ export const Fielder = memo(function Fielder({ defense, player, position, frame,
     const [drag, ref] = usePlayerDrag(session, {
         playerId: player.id,
         from: position,
-        tokenX: (MARK_WIDTH * scale) / 2,
+        tokenX: markWidth(scale) / 2,
         tokenY: size / 2,
     });
     const label = t('lineup.field.holder', { position: t(`baseball.position.${position}`), name: player.name });
@@ -49,7 +49,9 @@ export const Fielder = memo(function Fielder({ defense, player, position, frame,
                             <PlayerToken label={player.number} photo={player.photo} uniform={defense.uniform} size={size} onField />
                             {defense.locked?.includes(position) && <TokenBadge kind="locked" tokenSize={size} />}
                             {isOutOfPosition(player, position) && <TokenBadge kind="outOfPosition" tokenSize={size} />}
-                            {defense.restNotes?.[player.id] !== undefined && <TokenBadge kind="resting" tokenSize={size} />}
+                            {defense.restNotes?.[player.id] !== undefined && (
+                                <TokenBadge kind={position === 'P' ? 'restingOnMound' : 'resting'} tokenSize={size} />
+                            )}
                         </FielderMark>
                     </Touchable>
                 </View>

@@ -1,43 +1,35 @@
-import { FORMATION_POINTS, type FieldFrame } from '@rosinbook/shared/field';
+import { FORMATION_POINTS } from '@rosinbook/shared/field';
 import type { Formation } from '@rosinbook/shared/lineup';
 import { FIELD_POSITIONS } from '@rosinbook/shared/roster';
 import { brand } from '@rosinbook/shared/theme';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line } from 'react-native-svg';
-
-interface Props {
-    formation: Formation;
-    frame: FieldFrame;
-    width: number;
-    height: number;
-}
+import { Circle, G, Line } from 'react-native-svg';
+import { FieldLayer, type FieldLayerProps } from './FieldLayer';
 
 /** From where each fielder stands in Standard to where the shift puts him. */
-export const ShiftTrails = memo(function ShiftTrails({ formation, frame, width, height }: Props): ReactElement {
+export const ShiftTrails = memo(function ShiftTrails({
+    formation,
+    ...layer
+}: FieldLayerProps & { formation: Formation }): ReactElement {
     return (
-        <View aria-hidden style={styles.layer}>
-            <Svg width={width} height={height} viewBox={frame.viewBox}>
-                {FIELD_POSITIONS.map((position) => {
-                    const [from, to] = [FORMATION_POINTS.standard[position], FORMATION_POINTS[formation][position]];
-                    return from === to ? null : (
-                        <G key={position} opacity={0.75} testID="shift-trail">
-                            <Line
-                                x1={from.x}
-                                y1={from.y}
-                                x2={to.x}
-                                y2={to.y}
-                                stroke={brand.white}
-                                strokeWidth={0.45}
-                                strokeDasharray="1 1"
-                            />
-                            <Circle cx={from.x} cy={from.y} r={1.1} fill={brand.white} />
-                        </G>
-                    );
-                })}
-            </Svg>
-        </View>
+        <FieldLayer {...layer}>
+            {FIELD_POSITIONS.map((position) => {
+                const [from, to] = [FORMATION_POINTS.standard[position], FORMATION_POINTS[formation][position]];
+                return from === to ? null : (
+                    <G key={position} opacity={0.75} testID="shift-trail">
+                        <Line
+                            x1={from.x}
+                            y1={from.y}
+                            x2={to.x}
+                            y2={to.y}
+                            stroke={brand.white}
+                            strokeWidth={0.45}
+                            strokeDasharray="1 1"
+                        />
+                        <Circle cx={from.x} cy={from.y} r={1.1} fill={brand.white} />
+                    </G>
+                );
+            })}
+        </FieldLayer>
     );
 });
-
-const styles = StyleSheet.create({ layer: { position: 'absolute', inset: 0, pointerEvents: 'none' } });

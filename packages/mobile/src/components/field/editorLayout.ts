@@ -3,34 +3,39 @@ import { space } from '@rosinbook/shared/theme';
 import type { Size } from '../../hooks/useMeasuredSize';
 
 export const BENCH_CARD_HEIGHT = 52;
-export const HINT_HEIGHT = 40;
+export const HINT_HEIGHT = 38;
+export const RAIL_WIDTH = 60;
 const BENCH_ROW = BENCH_CARD_HEIGHT + space.sm;
-const BENCH_TITLE = 22;
+const BENCH_TITLE = 20;
 const FORMATION_ROW = 46 + space.sm;
-/** Any smaller and tokens would be under a thumb's width, so the field scrolls instead. */
-const SHORTEST_FIELD = 320;
+/** Rather than shrink below this for lack of height, the field scrolls. */
+const SHORTEST_FIELD = 300;
+/** What the field gives up if that wins the bench another row. */
+const FIELD_SLACK = 16;
 
-export interface EditorLayout extends Size {
-    frame: FieldFrame;
+export interface EditorLayout {
+    field: Size & { frame: FieldFrame };
     tokenSize: number;
+    benchWidth: number;
     benchRows: number;
-    /** No room for the bench's title, and the field scrolls behind the bench. */
+    /** No room for the bench's title. */
     cramped: boolean;
 }
 
-/** Shares the editor's room out: the field, whose size this gives, comes first, and the bench takes what is left. */
-export function editorLayout(room: Size, hasFormationSwitch: boolean): EditorLayout {
-    const width = room.width - 2 * space.md;
+/** Shares the editor's room out: the field comes first, and the bench takes what is left. */
+export function editorLayout(room: Size, hasFormationSwitch: boolean, hasRail: boolean): EditorLayout {
+    const benchWidth = room.width - 2 * space.md;
+    const width = benchWidth - (hasRail ? RAIL_WIDTH : 0);
     const tallest = (width * FIELD_VIEWS.whole.height) / FIELD_VIEWS.whole.width;
     const available = room.height - space.sm - (hasFormationSwitch ? FORMATION_ROW : 0) - HINT_HEIGHT - BENCH_TITLE - BENCH_ROW;
-    const height = Math.floor(Math.min(tallest, Math.max(SHORTEST_FIELD, available)));
+    const extraRows = Math.max(0, Math.floor((available - tallest + FIELD_SLACK) / BENCH_ROW));
+    const height = Math.floor(Math.min(tallest, Math.max(SHORTEST_FIELD, available - extraRows * BENCH_ROW)));
     const frame = frameField('whole', width, height);
     return {
-        width,
-        height,
-        frame,
+        field: { width, height, frame },
         tokenSize: FIELDER_MARK.diameter * frame.scale,
-        benchRows: 1 + Math.max(0, Math.floor((available - height) / BENCH_ROW)),
+        benchWidth,
+        benchRows: 1 + extraRows,
         cramped: available < height,
     };
 }

@@ -5,9 +5,10 @@ import { useAsk } from '../../hooks/useMessages';
 import { useOpenLineup } from '../../state/lineups/useOpenLineup';
 import { holderOf } from '../field/defense';
 import { DefenseEditor } from '../field/DefenseEditor';
+import { LineupActions } from './LineupActions';
 import { useDefense } from './useDefense';
 
-export const DefensePane = memo(function DefensePane(): ReactElement {
+export const DefensePane = memo(function DefensePane({ withActions }: { withActions: boolean }): ReactElement {
     const { t } = useTranslation();
     const ask = useAsk();
     const { lineup, edit } = useOpenLineup();
@@ -25,6 +26,7 @@ export const DefensePane = memo(function DefensePane(): ReactElement {
     return (
         <DefenseEditor
             defense={defense}
+            rail={withActions ? <LineupActions upright /> : undefined}
             onMove={move}
             onFormationChange={(formation) => edit((current) => ({ ...current, formation }))}
             onToggleLock={(position) => edit((current) => togglePositionLock(current, position))}

@@ -25,14 +25,14 @@ function ActionKey({ icon, label, filled, onPress }: KeyProps): ReactElement {
     return (
         <Touchable aria-label={label} onPress={() => onPress()} style={[styles.key, filled && styles.filled]}>
             <Icon name={icon} size={20} color={color} />
-            <AppText variant="small" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <AppText variant="small" color={color} align="center" numberOfLines={2} maxFontSizeMultiplier={1.1}>
                 {label}
             </AppText>
         </Touchable>
     );
 }
 
-export const LineupActions = memo(function LineupActions(): ReactElement {
+export const LineupActions = memo(function LineupActions({ upright }: { upright?: boolean }): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles();
     const showSnack = useSnackbar();
@@ -42,7 +42,7 @@ export const LineupActions = memo(function LineupActions(): ReactElement {
     const ready = openPositions(lineup).length === 0;
 
     return (
-        <View style={styles.keys}>
+        <View style={upright ? styles.column : styles.row}>
             <ActionKey icon="strategy" label={t('lineup.actions.tactics')} onPress={() => router.navigate('/tactics')} />
             {lineup.draft ? (
                 <ActionKey icon="content-save-outline" label={t('common.save')} onPress={() => setSaving(true)} />
@@ -66,14 +66,15 @@ export const LineupActions = memo(function LineupActions(): ReactElement {
 });
 
 const useStyles = makeStyles((palette) => ({
-    keys: {
+    column: { flex: 1, gap: space.xs },
+    row: {
         flexDirection: 'row',
         gap: space.sm,
         width: '100%',
         maxWidth: NARROW_MAX_WIDTH,
         alignSelf: 'center',
         paddingHorizontal: space.md,
-        paddingVertical: space.sm,
+        paddingBottom: space.sm,
     },
     key: {
         flexGrow: 1,
@@ -82,7 +83,7 @@ const useStyles = makeStyles((palette) => ({
         minHeight: 48,
         alignItems: 'center',
         justifyContent: 'center',
-        paddingHorizontal: space.xs,
+        paddingHorizontal: 1,
         borderRadius: radius.md,
         backgroundColor: palette.primaryTint,
     },

@@ -1,7 +1,8 @@
 import { space } from '@rosinbook/shared/theme';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppBar, Screen, TopTabs } from '../../components/common';
 import { DefensePane } from '../../components/lineup/DefensePane';
 import { LineupActions } from '../../components/lineup/LineupActions';
@@ -12,13 +13,17 @@ import { useActiveTeam, useTeamSelector } from '../../hooks/useActiveTeam';
 import { useWideLayout } from '../../hooks/useWideLayout';
 import { selectRoster } from '../../state/players/selectors';
 
-const WIDEST = 1120;
+const WIDEST = 1000;
+/** On a shorter phone, buttons under the bench would push the catcher out of sight, so they stand beside the field. */
+const HEIGHT_FOR_ACTION_ROW = 720;
 
 export function LineupScreen(): ReactElement {
     const { t } = useTranslation();
     const team = useActiveTeam();
     const hasPlayers = useTeamSelector(selectRoster).length > 0;
     const wide = useWideLayout();
+    const { top, bottom } = useSafeAreaInsets();
+    const short = useWindowDimensions().height - top - bottom < HEIGHT_FOR_ACTION_ROW;
     const [tab, setTab] = useState<'defense' | 'order'>('defense');
 
     if (!hasPlayers) {
@@ -30,6 +35,7 @@ export function LineupScreen(): ReactElement {
         );
     }
 
+    const actionsBesideField = short && (wide || tab === 'defense');
     const tabs = [
         { value: 'defense', label: t('lineup.defense') },
         { value: 'order', label: t('baseball.battingOrder') },
@@ -42,7 +48,7 @@ export function LineupScreen(): ReactElement {
             </LineupBar>
             <View style={styles.panes}>
                 <View style={[styles.defense, !wide && tab !== 'defense' && styles.hidden]}>
-                    <DefensePane />
+                    <DefensePane withActions={actionsBesideField} />
                 </View>
                 {(wide || tab === 'order') && (
                     <View style={[styles.order, wide && styles.beside]}>
@@ -50,7 +56,7 @@ export function LineupScreen(): ReactElement {
                     </View>
                 )}
             </View>
-            <LineupActions />
+            {!actionsBesideField && <LineupActions />}
         </Screen>
     );
 }
@@ -58,7 +64,7 @@ export function LineupScreen(): ReactElement {
 const styles = StyleSheet.create({
     panes: { flex: 1, flexDirection: 'row', width: '100%', maxWidth: WIDEST, alignSelf: 'center' },
     defense: { flex: 3 },
-    order: { flex: 2 },
+    order: { flex: 2, marginBottom: space.sm },
     // The two panes share one gutter.
     beside: { minWidth: 292, marginLeft: -space.md },
     hidden: { display: 'none' },

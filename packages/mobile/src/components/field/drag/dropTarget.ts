@@ -18,7 +18,7 @@ export function dropTarget({ slots, reach, bench }: DropZones, { x, y }: Point):
     'worklet';
     // On a short screen the field scrolls away under the bench, where its slots are out of sight.
     if (y >= bench.y)
-        return y <= bench.y + bench.height + reach && x >= bench.x && x <= bench.x + bench.width ? 'bench' : undefined;
+        return y <= bench.y + bench.height && x >= bench.x && x <= bench.x + bench.width ? 'bench' : undefined;
 
     let nearest: Position | undefined;
     let shortest = reach;

@@ -57,7 +57,7 @@ export function CardOrder({
     const pitch = Math.min(TALLEST_ROW, (order.height - TITLE_HEIGHT) / (rows - 0.1));
     const width = (order.width + COLUMN_GAP) / columns - COLUMN_GAP;
     const textSize = Math.min(pitch * 0.52, width / 10.5, 38);
-    const fitsInFull = (name: string): boolean => fitText(name, width - FURNITURE * textSize, 0, textSize) >= textSize * 0.75;
+    const fullNamesFit = batters.every(({ player }) => fitText(player.name, width - FURNITURE * textSize, 0, textSize) >= textSize * 0.68);
 
     return (
         <View style={placed(order, px)}>
@@ -71,7 +71,7 @@ export function CardOrder({
                     <Row
                         key={id}
                         batter={batter}
-                        name={fitsInFull(name) ? name : (defense.names[id] ?? name)}
+                        name={fullNamesFit ? name : (defense.names[id] ?? name)}
                         defense={defense}
                         box={{ ...corner, width, height: pitch * 0.9 }}
                         textSize={textSize}

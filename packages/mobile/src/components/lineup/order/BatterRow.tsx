@@ -9,10 +9,12 @@ import Sortable from 'react-native-sortables';
 import { makeStyles } from '../../../styles/theme';
 import { AppText, Icon, PlayerToken, Touchable } from '../../common';
 import { BatterFigures } from './BatterFigures';
+import { SpotNumber } from './SpotNumber';
 
 interface Props extends Batter {
     name?: string;
     uniform: Uniform;
+    height: number;
     locked: boolean;
     reason?: BattingRole;
     onPress: (playerId: string) => void;
@@ -20,23 +22,22 @@ interface Props extends Batter {
 }
 
 export const BatterRow = memo(function BatterRow(props: Props): ReactElement {
-    const { player, position, spot, name, uniform, locked, reason, onPress, onStep } = props;
+    const { player, position, spot, name, uniform, height, locked, reason, onPress, onStep } = props;
     const { t } = useTranslation();
     const styles = useStyles();
     const { con, pow, spd, eye } = player;
     const steps = (['moveUp', 'moveDown'] as const).map((step) => ({ name: step, label: t(`lineup.order.${step}`) }));
 
     return (
-        <View testID="batter" style={styles.row}>
+        <View testID="batter" style={[styles.row, { minHeight: height }]}>
+            {spot > 0 && <View style={styles.rule} />}
             <Touchable
                 accessibilityActions={locked ? [] : steps}
                 onAccessibilityAction={({ nativeEvent }) => onStep(player.id, nativeEvent.actionName === 'moveUp' ? -1 : 1)}
                 onPress={() => onPress(player.id)}
                 style={styles.batter}
             >
-                <AppText variant="figure" color="primary" align="center" maxFontSizeMultiplier={1.2} style={styles.spot}>
-                    {spot + 1}
-                </AppText>
+                <SpotNumber spot={spot} />
                 <PlayerToken label={player.number} photo={player.photo} uniform={uniform} size={36} />
                 <View style={styles.fill}>
                     <View style={styles.line}>
@@ -70,14 +71,8 @@ export const BatterRow = memo(function BatterRow(props: Props): ReactElement {
 });
 
 const useStyles = makeStyles((palette) => ({
-    row: {
-        minHeight: 56,
-        flexDirection: 'row',
-        borderRadius: radius.md,
-        borderWidth: 1,
-        borderColor: palette.hairline,
-        backgroundColor: palette.surface,
-    },
+    row: { flexDirection: 'row', borderRadius: radius.md, backgroundColor: palette.surface },
+    rule: { position: 'absolute', top: 0, left: space.md, right: space.md, height: 1, backgroundColor: palette.hairline },
     batter: {
         flex: 1,
         flexDirection: 'row',
@@ -86,7 +81,6 @@ const useStyles = makeStyles((palette) => ({
         paddingLeft: space.sm,
         paddingVertical: space.xs,
     },
-    spot: { minWidth: 20 },
     fill: { flex: 1 },
     line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
     name: { lineHeight: 18 },
