@@ -46,12 +46,17 @@ test('Standard and 9:16 download at their sizes, and the lineup copies as text',
     await context.grantPermissions(['clipboard-read', 'clipboard-write']);
     await openAutoLineup(page);
     await button(page, 'Export').tap();
-    for (const [format, height] of [['Standard', 1350], ['9:16', 1920]] as const) {
+    for (const [format, height] of [
+        ['Standard', 1350],
+        ['9:16', 1920],
+    ] as const) {
         await radio(page.getByRole('dialog'), format).tap();
         const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Save image').tap()]);
         expectCard(await readFile(await download.path()), [1080, height]);
     }
 
     await button(page, 'Copy as text').tap();
-    await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain('1. Chidi Okafor #7 · CF\n2. Jun Kim #4 · 2B');
+    await expect
+        .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+        .toContain('1. Chidi Okafor #7 · CF\n2. Jun Kim #4 · 2B');
 });

@@ -16,7 +16,9 @@ test('a screen reader fills the field, substitutes and moves a batter', async ()
     fireEvent.press(await screen.findByText('Theo Novak'));
 
     press('Batting Order', 'tab');
-    fireEvent(await screen.findByRole('button', { name: /Novak/ }), 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
+    fireEvent(await screen.findByRole('button', { name: /Novak/ }), 'accessibilityAction', {
+        nativeEvent: { actionName: 'moveUp' },
+    });
     const lineup = selectOpenLineup(store.getState(), 'foxes');
     expect(lineup).toMatchObject({ formation: 'shiftLeft', slots: { SS: 'novak' } });
     expect(lineup.battingOrder.slice(0, 4)).toEqual(['okafor', 'novak', 'kim', 'brooks']);

@@ -13,6 +13,7 @@ import { shownPositions, type Defense, type DefenseActions } from './defense';
 import { Diamond } from './Diamond';
 import { CarriedToken } from './drag/CarriedToken';
 import { useDragSession } from './drag/useDragSession';
+import { useScrollLock } from './drag/useScrollLock';
 import { editorLayout, HINT_HEIGHT, RAIL_WIDTH } from './editorLayout';
 import { PositionSheet } from './PositionSheet';
 
@@ -43,6 +44,7 @@ function SizedEditor({ defense, rail, room, ...actions }: Props & { room: Size }
         [positions, layout, formation]
     );
     const [session, liftedId] = useDragSession(zones, actions.onMove);
+    useScrollLock(session);
     const { editorRef } = session;
     const lifted = defense.players.find(({ id }) => id === liftedId);
     const untouched = formation === 'standard' && Object.keys(defense.slots).length === 0;

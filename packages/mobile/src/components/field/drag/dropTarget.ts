@@ -17,8 +17,7 @@ export interface DropZones {
 export function dropTarget({ slots, reach, bench }: DropZones, { x, y }: Point): Place | undefined {
     'worklet';
     // On a short screen the field scrolls away under the bench, where its slots are out of sight.
-    if (y >= bench.y)
-        return y <= bench.y + bench.height && x >= bench.x && x <= bench.x + bench.width ? 'bench' : undefined;
+    if (y >= bench.y) return y <= bench.y + bench.height && x >= bench.x && x <= bench.x + bench.width ? 'bench' : undefined;
 
     let nearest: Position | undefined;
     let shortest = reach;

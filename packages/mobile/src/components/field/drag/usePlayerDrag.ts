@@ -2,14 +2,13 @@ import type { Point } from '@rosinbook/shared/field';
 import type { Place } from '@rosinbook/shared/lineup';
 import { useEffect, useMemo } from 'react';
 import type { View } from 'react-native';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import type { PanGesture } from 'react-native-gesture-handler';
 import { measure, useAnimatedRef, useSharedValue, withSpring, withTiming, type AnimatedRef } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { dropTarget } from './dropTarget';
+import { isSwipe, liftingPan } from './liftingPan';
 import type { DragSession } from './useDragSession';
 
-const LIFT_DISTANCE = 6;
-const SCROLL_DISTANCE = 14;
 const LIFT = { duration: 120 };
 const LAND = { duration: 120, dampingRatio: 1 };
 const SPRING_BACK = { duration: 260, dampingRatio: 0.7 };
@@ -31,18 +30,21 @@ interface Grip {
 }
 
 export function usePlayerDrag(session: DragSession, source: DragSource): [PanGesture, AnimatedRef<View>] {
-    const { playerId, from, tokenX, tokenY, inScroller } = source;
+    const { playerId, from, tokenX, tokenY, inScroller = false } = source;
     const sourceRef = useAnimatedRef<View>();
+    const touchedAt = useSharedValue<Point>({ x: 0, y: 0 });
     const grip = useSharedValue<Grip | undefined>(undefined);
 
     const gesture = useMemo(() => {
         const { editorRef, fieldRef, benchRef, fieldZones, zones, target, x, y, lift, onLift, onHover, onDrop, onSettle } = session;
-        const pan = inScroller
-            ? Gesture.Pan().activeOffsetY([-LIFT_DISTANCE, LIFT_DISTANCE]).failOffsetX([-SCROLL_DISTANCE, SCROLL_DISTANCE])
-            : Gesture.Pan().minDistance(LIFT_DISTANCE);
-        return pan
+        return liftingPan(inScroller)
+            .onBegin((event) => {
+                'worklet';
+                touchedAt.set({ x: event.absoluteX, y: event.absoluteY });
+            })
             .onStart((event) => {
                 'worklet';
+                if (inScroller && isSwipe(touchedAt.get(), event)) return;
                 const [editor, field, bench, view] = [measure(editorRef), measure(fieldRef), measure(benchRef), measure(sourceRef)];
                 if (!editor || !field || !bench || !view || zones.get()) return;
                 const [left, top] = [view.pageX - editor.pageX, view.pageY - editor.pageY];
@@ -102,7 +104,7 @@ export function usePlayerDrag(session: DragSession, source: DragSource): [PanGes
                     })
                 );
             });
-    }, [session, playerId, from, tokenX, tokenY, inScroller, sourceRef, grip]);
+    }, [session, playerId, from, tokenX, tokenY, inScroller, sourceRef, touchedAt, grip]);
 
     // A second finger can remove the token under the first, by tapping Auto, and then the gesture never ends.
     const { zones, target, onSettle } = session;

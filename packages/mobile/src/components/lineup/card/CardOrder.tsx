@@ -57,7 +57,9 @@ export function CardOrder({
     const pitch = Math.min(TALLEST_ROW, (order.height - TITLE_HEIGHT) / (rows - 0.1));
     const width = (order.width + COLUMN_GAP) / columns - COLUMN_GAP;
     const textSize = Math.min(pitch * 0.52, width / 10.5, 38);
-    const fullNamesFit = batters.every(({ player }) => fitText(player.name, width - FURNITURE * textSize, 0, textSize) >= textSize * 0.68);
+    const fullNamesFit = batters.every(
+        ({ player }) => fitText(player.name, width - FURNITURE * textSize, 0, textSize) >= textSize * 0.68
+    );
 
     return (
         <View style={placed(order, px)}>
