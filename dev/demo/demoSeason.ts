@@ -12,6 +12,7 @@ import {
 import { autoLineup, createLineup, presentPlayers } from '@rosinbook/shared/lineup';
 import { presetLimits } from '@rosinbook/shared/pitching';
 import type { RecordSet } from '@rosinbook/shared/storage';
+import { starterTactic } from '@rosinbook/shared/tactics';
 import { toDay, type Day, type WallClock } from '@rosinbook/shared/time';
 import { demoEvents, GAMES_A_SEASON, opponentOf, pastGameDates } from './demoSchedule';
 import { FOXES, FOXES_PLAYERS } from './foxes';
@@ -64,7 +65,7 @@ function rateEveryone(game: Game): Game {
 }
 
 /** The Riverside Foxes with a saved lineup, a schedule and simulated games: the same for the same options. */
-export function demoSeason(options: Options = {}): Pick<RecordSet, 'team' | 'player' | 'lineup' | 'game' | 'event'> {
+export function demoSeason(options: Options = {}): Pick<RecordSet, 'team' | 'player' | 'lineup' | 'game' | 'event' | 'tactic'> {
     const { games = GAMES_A_SEASON, today = toDay(new Date()), inProgress } = options;
     const game = pastGameDates(games, today).map((date, index) =>
         rateEveryone(simulateGame(setUpGame(`game-${index + 1}`, index + 1, date), { seed: index + 1, edge: 1.2 }))
@@ -79,5 +80,6 @@ export function demoSeason(options: Options = {}): Pick<RecordSet, 'team' | 'pla
         lineup: [autoLineup(BLANK_LINEUP, FOXES_PLAYERS)],
         game,
         event: demoEvents(today),
+        tactic: [starterTactic('bunt', { id: 'bunt', teamId: FOXES.id, name: 'Bunt coverage', updatedAt: FOXES.createdAt })],
     };
 }

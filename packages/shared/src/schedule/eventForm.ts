@@ -13,7 +13,7 @@ const optionalText = z.string().transform((text) => text.trim() || undefined);
 export const eventFormSchema = z
     .object({
         kind: z.enum(EVENT_KINDS),
-        opponent: optionalText.pipe(nameSchema.optional()),
+        opponent: optionalText,
         homeAway: z.enum(HOME_AWAY),
         start: wallClockSchema,
         end: wallClockSchema.nullable(),
@@ -22,9 +22,10 @@ export const eventFormSchema = z
         repeatUntil: z.iso.date().nullable(),
         changeLater: z.boolean(),
     })
-    .superRefine(({ kind, start, end, repeatUntil }, context) => {
+    .superRefine(({ kind, opponent, start, end, repeatUntil }, context) => {
         const refuse = (field: string, message: string): void => context.addIssue({ code: 'custom', path: [field], message });
         if (end && end <= start) refuse('end', 'schedule.errors.endBeforeStart');
+        if (kind === 'game' && !nameSchema.optional().safeParse(opponent).success) refuse('opponent', 'common.errors.nameTooLong');
         if (kind !== 'training' || !repeatUntil) return;
         if (repeatUntil < dayOf(start)) refuse('repeatUntil', 'schedule.errors.untilBeforeStart');
         if (repeatUntil > monthsAfter(dayOf(start), MAX_REPEAT_MONTHS)) refuse('repeatUntil', 'schedule.errors.untilTooFar');

@@ -20,15 +20,17 @@ interface Props extends PropsWithChildren {
     data: ChartData;
     /** Fixes the axis of a line chart. */
     ticks?: number[];
+    /** The point spelled out at first. By default the last. */
+    opensAt?: number;
 }
 
 /** A chart with one point spelled out under it. A tap picks the point, and the arrows step through them all. */
-export function ChartCard({ title, marks, data, ticks, children }: Props): ReactElement {
+export function ChartCard({ title, marks, data, ticks, opensAt = Infinity, children }: Props): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles();
     const palette = usePalette();
     const [size, onLayout] = useMeasuredSize();
-    const [picked, setPicked] = useState(Infinity);
+    const [picked, setPicked] = useState(opensAt);
     const { series, titleAt, format } = data;
     const last = series[0].values.length - 1;
     const selected = Math.min(picked, last);

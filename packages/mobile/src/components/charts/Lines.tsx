@@ -21,7 +21,7 @@ export function Lines({ selected, ticks, ...plot }: Props): ReactElement {
     const range = [PLOT.bottom, PLOT.top];
     const y = ticks
         ? scaleLinear([Math.min(...ticks), Math.max(...ticks)], range)
-        : scaleLinear([0, Math.max(...data.series.map(highestValue)) || 1], range).nice(4);
+        : scaleLinear([0, Math.max(...data.series.map(highestValue)) || 1], range).nice(3);
     const path = line<Rate>(
         (_, index) => bandCenter(x, index),
         (value) => y(value ?? 0)
@@ -29,7 +29,7 @@ export function Lines({ selected, ticks, ...plot }: Props): ReactElement {
 
     return (
         <>
-            <Axes {...plot} y={y} ticks={ticks ?? y.ticks(4)} />
+            <Axes {...plot} y={y} ticks={ticks ?? y.ticks(3)} />
             {data.series.map(({ name, values }, order) => (
                 <G key={name} fill={palette[seriesColor(order)]}>
                     <Path

@@ -49,9 +49,9 @@ export function DayCell({ day, isSelected, isToday, marks, onPress }: Props): Re
 }
 
 const useStyles = makeStyles((palette) => ({
-    cell: { flex: 1, alignItems: 'center', paddingTop: 2 },
-    disc: { width: 32, height: 32, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+    cell: { flex: 1, alignItems: 'center', paddingTop: 3 },
+    disc: { width: 30, height: 30, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
     today: { borderWidth: 2, borderColor: palette.primary },
     selected: { backgroundColor: palette.primary },
-    marks: { height: 12, flexDirection: 'row', alignItems: 'center', gap: 2 },
+    marks: { height: 13, paddingTop: 2, flexDirection: 'row', gap: 2 },
 }));

@@ -1,32 +1,17 @@
 import type { Translate } from '@rosinbook/shared/i18n';
-import { battingColumn, pitchingColumn, type GameLogEntry, type StatColumn } from '@rosinbook/shared/stats';
+import type { GameLogEntry } from '@rosinbook/shared/stats';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, ListRow } from '../common';
-import { RESULT_TONES, resultText } from '../stats/gameWords';
+import { Card, ListRow } from '../common';
+import { battingText, pitchingText } from '../games/gameWords';
+import { FinalScore } from '../stats/FinalScore';
 import { useGameAxis } from '../stats/useGameAxis';
 import { useLatest } from './useLatest';
 
-const BATTING = (['hr', 'triple', 'double', 'rbi', 'r', 'bb', 'hbp', 'sb'] as const).map(battingColumn);
-const PITCHING = (['ip', 'er', 'so', 'pitches'] as const).map(pitchingColumn);
-
-/** "2 for 3 · 1 HR · 2 RBI", and a second line for a pitcher. */
-function describeGame({ played, batting, pitching }: GameLogEntry, t: Translate): string {
-    function worded<Line>(columns: StatColumn<Line>[], line: Line): string[] {
-        return columns.map(({ head, text }) => t('player.figure', { figure: text(line), stat: head(t) }));
-    }
-    const lines = [
-        batting && [
-            t('player.hitsInAtBats', batting),
-            ...worded(
-                BATTING.filter(({ value }) => value(batting)),
-                batting
-            ),
-        ],
-        pitching && worded(PITCHING, pitching),
-    ].flatMap((parts) => parts?.join(' · ') ?? []);
-    return lines.join('\n') || t(played ? 'player.fieldedOnly' : 'player.didNotPlay');
+function describeGame(entry: GameLogEntry, t: Translate): string {
+    const lines = [battingText(entry, t), pitchingText(entry, t)].filter(Boolean);
+    return lines.join('\n') || t(entry.played ? 'player.fieldedOnly' : 'player.didNotPlay');
 }
 
 export function GameLog({ log }: { log: GameLogEntry[] }): ReactElement {
@@ -40,7 +25,7 @@ export function GameLog({ log }: { log: GameLogEntry[] }): ReactElement {
                     key={entry.game.id}
                     title={titleAt(log.indexOf(entry))}
                     detail={entry.game.scoreOnly ? undefined : describeGame(entry, t)}
-                    trailing={<Badge label={resultText(entry.game, t)} tone={RESULT_TONES[entry.game.result]} />}
+                    trailing={<FinalScore game={entry.game} />}
                     onPress={() => router.navigate(`/game/${entry.game.id}/summary`)}
                 />
             ))}

@@ -1,4 +1,4 @@
-import { overallRating, type Player } from '@rosinbook/shared/roster';
+import { overallRating, surnameOf, type Player } from '@rosinbook/shared/roster';
 import { brand, radius, space } from '@rosinbook/shared/theme';
 import type { Uniform } from '@rosinbook/shared/uniform';
 import { LinearGradient } from 'expo-linear-gradient';
@@ -6,6 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, CONTENT_MAX_WIDTH, PlayerToken } from '../common';
+import { dotted } from '../games/dotted';
+import { Jersey } from '../uniform/Jersey';
 
 const ROOMY_WIDTH = 360;
 
@@ -13,12 +15,16 @@ export function PlayerHero({ player, uniform }: { player: Player; uniform: Unifo
     const { t } = useTranslation();
     const isRoomy = useWindowDimensions().width >= ROOMY_WIDTH;
     const { name, number, positions, bats, throws, photo, archived } = player;
-    const size = isRoomy ? 88 : 64;
+    const size = isRoomy ? 92 : 68;
 
     return (
         <LinearGradient colors={[brand.navy, brand.navyGlow]}>
             <View style={styles.hero}>
-                <PlayerToken label={number} photo={photo} uniform={uniform} size={size} />
+                {photo ? (
+                    <PlayerToken label={number} photo={photo} uniform={uniform} size={size} />
+                ) : (
+                    <Jersey side="back" name={surnameOf(name)} number={number} uniform={uniform} size={size} />
+                )}
                 <View style={styles.texts}>
                     <AppText
                         variant={isRoomy && name.length < 14 ? 'display' : 'title'}
@@ -30,10 +36,10 @@ export function PlayerHero({ player, uniform }: { player: Player; uniform: Unifo
                         {name}
                     </AppText>
                     <AppText variant="caption" color="onNavyMuted" maxFontSizeMultiplier={1.2}>
-                        {[`#${number}`, ...positions, ...(archived ? [t('player.archived')] : [])].join(' · ')}
+                        {dotted(`#${number}`, ...positions, archived && t('player.archived'))}
                     </AppText>
                     <AppText variant="caption" color="onNavyMuted" maxFontSizeMultiplier={1.2}>
-                        {`${t(`baseball.bats.${bats}`)} · ${t(`baseball.throws.${throws}`)}`}
+                        {dotted(t(`baseball.bats.${bats}`), t(`baseball.throws.${throws}`))}
                     </AppText>
                 </View>
                 <View

@@ -9,12 +9,14 @@ import { StyleSheet, View } from 'react-native';
 import { useDateFormat, type FormatDate } from '../../i18n/useDateFormat';
 import { usePalette } from '../../styles/theme';
 import { AppText, Badge, Icon, IconButton, Touchable } from '../common';
-import { RESULT_TONES, resultText, versus } from '../stats/gameWords';
+import { dotted } from '../games/dotted';
+import { gameTitle } from '../games/gameWords';
+import { FinalScore } from '../stats/FinalScore';
 
 const LOOKS = { game: { icon: 'baseball', tone: 'warning' }, training: { icon: 'whistle-outline', tone: 'primary' } } as const;
 
 function titleOf({ kind, opponent, homeAway = 'home' }: ScheduleEvent, t: Translate): string {
-    return opponent ? versus({ opponent, homeAway }, t) : t(`schedule.kinds.${kind}`);
+    return opponent ? gameTitle({ opponent, homeAway }, t) : t(`schedule.kinds.${kind}`);
 }
 
 function hoursOf({ start, end }: ScheduleEvent, formatDate: FormatDate): string {
@@ -28,9 +30,9 @@ function destinationOf({ event, game }: AgendaEntry): string {
     return event.kind === 'game' ? `/game/new?eventId=${event.id}` : `/event/${event.id}`;
 }
 
-function GameBadge({ game }: { game?: AgendaGame }): ReactElement {
+function GameStatus({ game }: { game?: AgendaGame }): ReactElement {
     const { t } = useTranslation();
-    if (game && 'result' in game) return <Badge label={resultText(game, t)} tone={RESULT_TONES[game.result]} />;
+    if (game && 'result' in game) return <FinalScore game={game} />;
     if (!game || game.state === 'draft') return <Badge icon="clipboard-edit-outline" label={t('schedule.setUpGame')} />;
     return <Badge icon="play" tone="warning" label={t('schedule.resume')} />;
 }
@@ -51,8 +53,7 @@ export function EntryRow({ entry, withDate }: { entry: AgendaEntry; withDate?: b
                 <View style={styles.texts}>
                     <AppText variant="bodyStrong">{title}</AppText>
                     <AppText variant="caption">
-                        {withDate && `${formatDate(event.start, 'medium')} · `}
-                        {hoursOf(event, formatDate)}
+                        {dotted(withDate && formatDate(event.start, 'medium'), hoursOf(event, formatDate))}
                     </AppText>
                     {(['place', 'note'] as const).map((field) =>
                         event[field] ? (
@@ -63,7 +64,7 @@ export function EntryRow({ entry, withDate }: { entry: AgendaEntry; withDate?: b
                     )}
                     {event.kind === 'game' && (
                         <View style={styles.badge}>
-                            <GameBadge game={game} />
+                            <GameStatus game={game} />
                         </View>
                     )}
                 </View>

@@ -1,39 +1,14 @@
 import type { GameSummary } from '@rosinbook/shared/game';
 import { formatAverage, teamRecord } from '@rosinbook/shared/stats';
-import { radius, space, toneColors } from '@rosinbook/shared/theme';
+import { space } from '@rosinbook/shared/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../../styles/theme';
 import { AppText, Card, Hairline, SectionLabel } from '../common';
+import { ResultChip } from '../games/ResultChip';
 import { Figures } from './Figures';
-import { RESULT_TONES } from './gameWords';
 
 const signed = (number: number): string => (number > 0 ? `+${number}` : String(number).replace('-', '−'));
-
-function Form({ games }: { games: GameSummary[] }): ReactElement {
-    const { t } = useTranslation();
-    const palette = usePalette();
-    return (
-        <View style={styles.form}>
-            <SectionLabel>{t('stats.lastFive')}</SectionLabel>
-            <View
-                accessible
-                role="img"
-                aria-label={games.map(({ result }) => t(`baseball.result.${result}`)).join(', ')}
-                style={styles.chips}
-            >
-                {games.map(({ id, result }) => (
-                    <View key={id} style={[styles.chip, { backgroundColor: toneColors(palette, RESULT_TONES[result]).fill }]}>
-                        <AppText variant="label" color={RESULT_TONES[result]} maxFontSizeMultiplier={1.3}>
-                            {t(`baseball.resultShort.${result}`)}
-                        </AppText>
-                    </View>
-                ))}
-            </View>
-        </View>
-    );
-}
 
 export function RecordCard({ games }: { games: readonly GameSummary[] }): ReactElement {
     const { t } = useTranslation();
@@ -51,7 +26,14 @@ export function RecordCard({ games }: { games: readonly GameSummary[] }): ReactE
                         {t('stats.winRate', { rate: formatAverage(winRate) })}
                     </AppText>
                 </View>
-                <Form games={form} />
+                <View style={styles.form}>
+                    <SectionLabel>{t('stats.lastFive')}</SectionLabel>
+                    <View style={styles.chips}>
+                        {form.map(({ id, result }) => (
+                            <ResultChip key={id} result={result} />
+                        ))}
+                    </View>
+                </View>
             </View>
             <Hairline />
             <Figures
@@ -69,5 +51,4 @@ const styles = StyleSheet.create({
     top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
     form: { gap: space.xs },
     chips: { flexDirection: 'row', gap: 3 },
-    chip: { width: 28, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radius.sm },
 });

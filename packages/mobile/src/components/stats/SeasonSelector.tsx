@@ -1,9 +1,8 @@
 import type { Season } from '@rosinbook/shared/stats';
-import { brand, radius, space, TOUCH_TARGET } from '@rosinbook/shared/theme';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Icon, RadioRow, Sheet, Touchable } from '../common';
+import { Card, RadioRow, Sheet } from '../common';
+import { BarButton } from './BarButton';
 
 /** The season chosen while it has games, or else the latest that has. */
 export function useSeason(seasons: readonly number[], initial?: Season): [Season, (season: Season) => void] {
@@ -29,14 +28,12 @@ export function SeasonSelector({ seasons, value, onChange }: Props): ReactElemen
 
     return (
         <>
-            <Touchable aria-label={`${t('stats.season')}: ${nameOf(value)}`} onPress={() => setOpen(true)} style={styles.target}>
-                <View style={styles.box}>
-                    <AppText variant="bodyStrong" color="onNavy" maxFontSizeMultiplier={1.2}>
-                        {nameOf(value)}
-                    </AppText>
-                    <Icon name="menu-down" color="onNavy" />
-                </View>
-            </Touchable>
+            <BarButton
+                opensMenu
+                label={nameOf(value)}
+                accessibilityLabel={`${t('stats.season')}: ${nameOf(value)}`}
+                onPress={() => setOpen(true)}
+            />
             {isOpen && (
                 <Sheet title={t('stats.season')} onClose={() => setOpen(false)}>
                     <Card rows>
@@ -54,17 +51,3 @@ export function SeasonSelector({ seasons, value, onChange }: Props): ReactElemen
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    target: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.xs },
-    box: {
-        minHeight: 36,
-        flexDirection: 'row',
-        alignItems: 'center',
-        paddingLeft: space.md,
-        paddingRight: space.xs,
-        borderRadius: radius.sm,
-        borderWidth: 1,
-        borderColor: brand.navyOutline,
-    },
-});

@@ -1,14 +1,16 @@
 import { bestFirst, sortRows, type SortDirection, type StatColumn } from '@rosinbook/shared/stats';
-import { space, TOUCH_TARGET } from '@rosinbook/shared/theme';
+import { space, TOUCH_TARGET, withAlpha } from '@rosinbook/shared/theme';
+import { LinearGradient } from 'expo-linear-gradient';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { usePalette } from '../../styles/theme';
 import { AppText, Card, IconButton, MAX_TEXT_SCALE } from '../common';
 import { GlossarySheet } from './GlossarySheet';
 import { StatTableHead } from './StatTableHead';
 import { StatTableRow, type StatRow } from './StatTableRow';
 import { widthOfLongest, type TableLayout } from './tableLayout';
-import { usePinnedColumn } from './usePinnedColumn';
+import { useSidewaysScroll } from './useSidewaysScroll';
 
 const ROWS_BETWEEN_HEADS = 15;
 const NAME_WIDTH = { min: 84, max: 200, shareOfWindow: 0.34 };
@@ -24,11 +26,12 @@ interface Props<Line> {
     sortable?: boolean;
 }
 
-/** A card of figures that scroll sideways past the names. A tap on a column's head explains it. */
+/** A card of figures that scroll sideways past the names. */
 export function StatTable<Line>({ label, nameHead, columns, rows, total, sortable }: Props<Line>): ReactElement {
     const { t } = useTranslation();
     const window = useWindowDimensions();
-    const { pin, onScroll } = usePinnedColumn();
+    const { shadow } = usePalette();
+    const { pin, scrollProps, overflows, atEnd, turnPage } = useSidewaysScroll();
     const [chosen, setChosen] = useState<{ key: string; direction: SortDirection }>();
     const [isExplaining, setExplaining] = useState(false);
     const sorted = sortable ? (columns.find(({ key }) => key === chosen?.key) ?? columns[0]) : undefined;
@@ -38,10 +41,10 @@ export function StatTable<Line>({ label, nameHead, columns, rows, total, sortabl
     const lines = [...rows.map(({ line }) => line), ...(total ? [total] : [])];
     const names = widthOfLongest(rows.map(({ name, detail = '' }) => name + detail)) * scale + space.xl;
     const layout: TableLayout<Line> = {
-        columns: columns.map((column) => ({
-            ...column,
-            width: Math.max(TOUCH_TARGET, widthOfLongest([column.head(t), ...lines.map(column.text)]) * scale + space.lg + 2),
-        })),
+        columns: columns.map((column) => {
+            const longest = widthOfLongest([column.head(t), ...lines.map(column.text)]) * scale;
+            return { ...column, width: sortable ? Math.max(TOUCH_TARGET, longest + space.lg) : longest + space.sm };
+        }),
         nameWidth: Math.max(NAME_WIDTH.min, Math.min(names, NAME_WIDTH.max, window.width * NAME_WIDTH.shareOfWindow)),
         pin,
         sortedKey: sorted?.key,
@@ -57,7 +60,8 @@ export function StatTable<Line>({ label, nameHead, columns, rows, total, sortabl
             nameHead={nameHead ?? t('baseball.player')}
             layout={layout}
             direction={direction}
-            onPress={sortable ? sortBy : explain}
+            onSort={sortable ? sortBy : undefined}
+            onExplain={explain}
         />
     );
     const repeatsHead = (index: number): boolean => index > 0 && index % ROWS_BETWEEN_HEADS === 0 && rows.length - index > 3;
@@ -74,30 +78,46 @@ export function StatTable<Line>({ label, nameHead, columns, rows, total, sortabl
                             {`  ${sorted.meaning(t)}`}
                         </AppText>
                         <IconButton icon="help-circle-outline" label={t('stats.glossary')} onPress={explain} />
-                    </View>
-                )}
-                <Animated.ScrollView
-                    horizontal
-                    bounces={false}
-                    overScrollMode="never"
-                    persistentScrollbar
-                    onScroll={onScroll}
-                    style={!sorted && styles.flush}
-                    contentContainerStyle={styles.grow}
-                >
-                    <View role="table" aria-label={label} style={styles.grow}>
-                        {head}
-                        {(sorted ? sortRows(rows, sorted, direction) : rows).map((row, index) => (
-                            <Fragment key={row.key}>
-                                {repeatsHead(index) && head}
-                                <StatTableRow row={row} layout={layout} />
-                            </Fragment>
-                        ))}
-                        {total && (
-                            <StatTableRow isTotal row={{ key: 'total', name: t('baseball.totals'), line: total }} layout={layout} />
+                        {overflows && (
+                            <IconButton
+                                icon={atEnd ? 'page-first' : 'chevron-right'}
+                                label={t(atEnd ? 'stats.firstColumns' : 'stats.moreColumns')}
+                                onPress={() => turnPage(layout.nameWidth)}
+                            />
                         )}
                     </View>
-                </Animated.ScrollView>
+                )}
+                <View>
+                    <Animated.ScrollView
+                        horizontal
+                        bounces={false}
+                        overScrollMode="never"
+                        persistentScrollbar
+                        {...scrollProps}
+                        style={!sorted && styles.flush}
+                        contentContainerStyle={styles.grow}
+                    >
+                        <View role="table" aria-label={label} style={styles.grow}>
+                            {head}
+                            {(sorted ? sortRows(rows, sorted, direction) : rows).map((row, index) => (
+                                <Fragment key={row.key}>
+                                    {repeatsHead(index) && head}
+                                    <StatTableRow row={row} layout={layout} />
+                                </Fragment>
+                            ))}
+                            {total && (
+                                <StatTableRow
+                                    isTotal
+                                    row={{ key: 'total', name: t('baseball.totals'), line: total }}
+                                    layout={layout}
+                                />
+                            )}
+                        </View>
+                    </Animated.ScrollView>
+                    {overflows && !atEnd && (
+                        <LinearGradient colors={[withAlpha(shadow, 0), shadow]} start={[0, 0]} end={[1, 0]} style={styles.edge} />
+                    )}
+                </View>
                 {isExplaining && <GlossarySheet columns={columns} onClose={() => setExplaining(false)} />}
             </View>
         </Card>
@@ -109,5 +129,6 @@ const styles = StyleSheet.create({
     meaning: { flex: 1, paddingVertical: space.xs },
     // The head's own line would double the card's edge.
     flush: { marginTop: -1 },
+    edge: { position: 'absolute', top: 0, bottom: 0, right: 0, width: space.md, opacity: 0.6, pointerEvents: 'none' },
     grow: { flexGrow: 1 },
 });

@@ -10,22 +10,45 @@ interface Props<Line> {
     nameHead: string;
     layout: TableLayout<Line>;
     direction?: SortDirection;
-    onPress: (column: StatColumn<Line>) => void;
+    onSort?: (column: StatColumn<Line>) => void;
+    /** What the first head opens in a table that cannot be sorted. */
+    onExplain: () => void;
 }
 
-export function StatTableHead<Line>({ nameHead, layout, direction, onPress }: Props<Line>): ReactElement {
+export function StatTableHead<Line>({ nameHead, layout, direction, onSort, onExplain }: Props<Line>): ReactElement {
     const { t } = useTranslation();
     const table = useTableStyles();
+    const name = (
+        <AppText variant="small" color="muted" numberOfLines={2} style={table.shrinking}>
+            {nameHead}
+        </AppText>
+    );
     return (
         <View role="row" style={table.row}>
             <Animated.View role="columnheader" style={[table.name, { width: layout.nameWidth }, layout.pin]}>
-                <View style={table.nameContent}>
-                    <AppText variant="small" color="muted" numberOfLines={2} style={table.shrinking}>
-                        {nameHead}
-                    </AppText>
-                </View>
+                {onSort ? (
+                    <View style={table.nameContent}>{name}</View>
+                ) : (
+                    <Touchable
+                        aria-label={`${nameHead}: ${t('stats.glossary')}`}
+                        onPress={() => onExplain()}
+                        style={[table.nameContent, table.tappable]}
+                    >
+                        {name}
+                        <Icon name="help-circle-outline" size={16} color="muted" />
+                    </Touchable>
+                )}
             </Animated.View>
             {layout.columns.map((column) => {
+                if (!onSort) {
+                    return (
+                        <View key={column.key} role="columnheader" style={[table.cell, table.tight, { width: column.width }]}>
+                            <AppText variant="small" color="muted" numberOfLines={1}>
+                                {column.head(t)}
+                            </AppText>
+                        </View>
+                    );
+                }
                 const isSorted = column.key === layout.sortedKey;
                 return (
                     <View
@@ -34,7 +57,7 @@ export function StatTableHead<Line>({ nameHead, layout, direction, onPress }: Pr
                         aria-sort={isSorted ? direction : undefined}
                         style={[styles.head, isSorted && table.sorted, { width: column.width }]}
                     >
-                        <Touchable accessibilityHint={column.meaning(t)} onPress={() => onPress(column)} style={styles.button}>
+                        <Touchable accessibilityHint={column.meaning(t)} onPress={() => onSort(column)} style={styles.button}>
                             <AppText variant="small" color={isSorted ? 'primary' : 'muted'} numberOfLines={1}>
                                 {column.head(t)}
                             </AppText>

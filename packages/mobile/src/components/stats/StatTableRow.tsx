@@ -54,7 +54,11 @@ export function StatTableRow<Line>({ row, layout, isTotal }: Props<Line>): React
                 )}
             </Animated.View>
             {layout.columns.map(({ key, width, head, text }) => (
-                <View key={key} role="cell" style={[styles.cell, key === layout.sortedKey && styles.sorted, { width }]}>
+                <View
+                    key={key}
+                    role="cell"
+                    style={[styles.cell, !layout.sortedKey && styles.tight, key === layout.sortedKey && styles.sorted, { width }]}
+                >
                     <AppText
                         variant={isTotal || key === layout.sortedKey ? 'bodyStrong' : 'body'}
                         // A phone's screen reader knows no tables, so each figure names its column.

@@ -35,7 +35,7 @@ export function RunsByInning({ games }: Props): ReactElement | null {
         tickAt: (index) => (isExtra(index) ? t('stats.charts.extraShort') : String(index + 1)),
         titleAt: (index) => (isExtra(index) ? t('stats.charts.extra') : t('stats.charts.inning', { inning: index + 1 })),
     };
-    return innings.length > 0 ? <ChartCard title={t('stats.charts.runsByInning')} marks="bars" data={data} /> : null;
+    return innings.length > 0 ? <ChartCard title={t('stats.charts.runsByInning')} marks="bars" data={data} opensAt={0} /> : null;
 }
 
 export function BattingTrend({ games }: Props): ReactElement {

@@ -2,13 +2,14 @@ import { isCjkName } from '@rosinbook/shared/roster';
 import type { StatColumn } from '@rosinbook/shared/stats';
 import { space, TOUCH_TARGET, withAlpha } from '@rosinbook/shared/theme';
 import { makeStyles } from '../../styles/theme';
-import type { PinStyle } from './usePinnedColumn';
+import type { PinStyle } from './useSidewaysScroll';
 
 /** What the head and every row of one table share. */
 export interface TableLayout<Line> {
     columns: (StatColumn<Line> & { width: number })[];
     nameWidth: number;
     pin: PinStyle;
+    /** Absent in a table that cannot be sorted, whose columns stand closer. */
     sortedKey?: string;
 }
 
@@ -36,6 +37,7 @@ export const useTableStyles = makeStyles((palette) => ({
     indented: { paddingLeft: space.xl },
     shrinking: { flexShrink: 1 },
     cell: { flexGrow: 1, justifyContent: 'center', alignItems: 'flex-end', paddingRight: space.md },
+    tight: { paddingRight: space.sm },
     figure: { fontVariant: ['tabular-nums'] },
     sorted: { backgroundColor: withAlpha(palette.primaryTint, 0.5) },
     shaded: { backgroundColor: palette.background },

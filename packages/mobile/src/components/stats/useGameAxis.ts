@@ -4,7 +4,8 @@ import { seasonOf } from '@rosinbook/shared/time';
 import { useTranslation } from 'react-i18next';
 import { useDateFormat } from '../../i18n/useDateFormat';
 import type { ChartData } from '../charts/chart';
-import { versus } from './gameWords';
+import { dotted } from '../games/dotted';
+import { gameTitle } from '../games/gameWords';
 
 /** Words a chart whose points are these games. Across seasons, the axis shows years. */
 export function useGameAxis(games: readonly GameSummary[]): Pick<ChartData, 'tickAt' | 'titleAt'> {
@@ -17,6 +18,6 @@ export function useGameAxis(games: readonly GameSummary[]): Pick<ChartData, 'tic
     };
     return {
         tickAt: worded(({ date }) => (spansYears ? String(seasonOf(date)) : formatDate(date, 'numeric'))),
-        titleAt: worded((game) => `${formatDate(game.date, spansYears ? 'long' : 'short')} · ${versus(game, t)}`),
+        titleAt: worded((game) => dotted(formatDate(game.date, spansYears ? 'long' : 'short'), gameTitle(game, t))),
     };
 }

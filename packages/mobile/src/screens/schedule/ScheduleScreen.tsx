@@ -5,10 +5,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppBar, AppBarAction, AppText, Card, Columns, Fab, Screen, ScrollBody } from '../../components/common';
+import { AppBar, AppText, Card, Columns, Fab, Screen, ScrollBody } from '../../components/common';
 import { useToday } from '../../components/dates/useToday';
 import { EntryRow } from '../../components/schedule/EntryRow';
 import { ScheduleCalendar } from '../../components/schedule/ScheduleCalendar';
+import { BarButton } from '../../components/stats/BarButton';
 import { useActiveTeam, useTeamSelector } from '../../hooks/useActiveTeam';
 import { useDateFormat } from '../../i18n/useDateFormat';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
@@ -62,7 +63,7 @@ export function ScheduleScreen(): ReactElement {
             <AppBar
                 title={t('common.tabs.schedule')}
                 subtitle={name}
-                actions={<AppBarAction icon="calendar-today-outline" label={t('schedule.today')} onPress={() => select(today)} />}
+                actions={<BarButton label={t('schedule.today')} onPress={() => select(today)} />}
             />
             <ScrollBody underFab>
                 <Columns left={<ScheduleCalendar agenda={agenda} day={day} today={today} onSelect={select} />} right={lists} />

@@ -11,8 +11,6 @@ export const player = {
     inningsAt_one: '{{position}}: {{count}} inning',
     inningsAt_other: '{{position}}: {{count}} innings',
     gameLog: 'Game log',
-    hitsInAtBats: '{{h}} for {{ab}}',
-    figure: '{{figure}} {{stat}}',
     fieldedOnly: 'Played in the field',
     didNotPlay: 'Did not play',
     showEarlier: 'Show earlier',

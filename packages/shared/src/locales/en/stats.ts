@@ -76,4 +76,6 @@ export const stats = {
         previous: '{{title}}: previous',
         next: '{{title}}: next',
     },
+    moreColumns: 'More columns',
+    firstColumns: 'First columns',
 };

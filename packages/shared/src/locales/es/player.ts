@@ -14,8 +14,6 @@ export const player: Translation<typeof english> = {
     inningsAt_one: '{{position}}: {{count}} entrada',
     inningsAt_other: '{{position}}: {{count}} entradas',
     gameLog: 'Juego por juego',
-    hitsInAtBats: 'De {{ab}}-{{h}}',
-    figure: '{{figure}} {{stat}}',
     fieldedOnly: 'Jugó a la defensiva',
     didNotPlay: 'No jugó',
     showEarlier: 'Ver anteriores',

@@ -80,4 +80,6 @@ export const stats: Translation<typeof english> = {
         previous: '{{title}}: anterior',
         next: '{{title}}: siguiente',
     },
+    moreColumns: 'Más columnas',
+    firstColumns: 'Primeras columnas',
 };

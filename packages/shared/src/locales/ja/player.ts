@@ -13,8 +13,6 @@ export const player: Translation<typeof english> = {
     playingTime: '守備イニング',
     inningsAt_other: '{{position}} {{count}}イニング',
     gameLog: '試合別成績',
-    hitsInAtBats: '{{ab}}打数{{h}}安打',
-    figure: '{{stat}}{{figure}}',
     fieldedOnly: '守備のみ出場',
     didNotPlay: '出場なし',
     showEarlier: 'さらに表示',

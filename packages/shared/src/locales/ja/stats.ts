@@ -78,4 +78,6 @@ export const stats: Translation<typeof english> = {
         previous: '{{title}}：前へ',
         next: '{{title}}：次へ',
     },
+    moreColumns: '次の項目を表示',
+    firstColumns: '最初の項目に戻る',
 };

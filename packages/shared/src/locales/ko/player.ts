@@ -13,8 +13,6 @@ export const player: Translation<typeof english> = {
     playingTime: '출전 이닝',
     inningsAt_other: '{{position}} {{count}}이닝',
     gameLog: '경기별 기록',
-    hitsInAtBats: '{{ab}}타수 {{h}}안타',
-    figure: '{{stat}} {{figure}}',
     fieldedOnly: '수비로 출전',
     didNotPlay: '출전하지 않음',
     showEarlier: '이전 기록 보기',

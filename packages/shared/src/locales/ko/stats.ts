@@ -78,4 +78,6 @@ export const stats: Translation<typeof english> = {
         previous: '{{title}}: 이전',
         next: '{{title}}: 다음',
     },
+    moreColumns: '다음 항목 보기',
+    firstColumns: '처음 항목 보기',
 };

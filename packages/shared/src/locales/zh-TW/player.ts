@@ -13,8 +13,6 @@ export const player: Translation<typeof english> = {
     playingTime: '上場局數',
     inningsAt_other: '{{position}} {{count}} 局',
     gameLog: '逐場紀錄',
-    hitsInAtBats: '{{ab}} 打數 {{h}} 安打',
-    figure: '{{stat}} {{figure}}',
     fieldedOnly: '僅上場守備',
     didNotPlay: '未上場',
     showEarlier: '顯示更早的紀錄',

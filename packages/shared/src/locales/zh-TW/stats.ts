@@ -78,4 +78,6 @@ export const stats: Translation<typeof english> = {
         previous: '{{title}}：上一筆',
         next: '{{title}}：下一筆',
     },
+    moreColumns: '更多欄位',
+    firstColumns: '回到最前面的欄位',
 };
