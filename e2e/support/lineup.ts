@@ -61,5 +61,5 @@ export async function dragPlayer(from: Locator, to: Locator, beforeLifting?: () 
 
 export async function dragBatter(page: Page, name: string, onto: string) {
     const handle = (of: string) => restingCenter(batter(page, of).getByTestId('batter-handle'));
-    await touchPath(page, [await handle(name), await handle(onto)], () => handle(name));
+    await touchPath(page, [await handle(name), await handle(onto)]);
 }

@@ -44,8 +44,8 @@ function SizedEditor({ defense, rail, room, ...actions }: Props & { room: Size }
         [positions, layout, formation]
     );
     const [session, liftedId] = useDragSession(zones, actions.onMove);
-    useScrollLock(session);
     const { editorRef } = session;
+    useScrollLock(editorRef, session.zones);
     const lifted = defense.players.find(({ id }) => id === liftedId);
     const untouched = formation === 'standard' && Object.keys(defense.slots).length === 0;
 

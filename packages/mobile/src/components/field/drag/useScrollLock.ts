@@ -1,4 +1,5 @@
-import type { DragSession } from './useDragSession';
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
 
 /** On a phone, a gesture that has begun already keeps lists from scrolling. */
-export function useScrollLock(_session: DragSession): void {}
+export function useScrollLock(_area: RefObject<View | null>, _dragging?: { get: () => unknown }): void {}

@@ -1,15 +1,22 @@
-import { useEffect } from 'react';
-import type { DragSession } from './useDragSession';
+import { useEffect, type RefObject } from 'react';
+import type { View } from 'react-native';
 
-/** Left alone, a browser takes a drag for a scroll: it cancels a flat one, and swallows the tap after a fast one. */
-export function useScrollLock({ editorRef, zones }: DragSession): void {
+const neverScrolls = (target: EventTarget): boolean => target instanceof Element && getComputedStyle(target).touchAction === 'none';
+
+/**
+ * Left alone, a browser takes a drag for a scroll: it cancels a flat one out of a list, and after a quick one it spends the
+ * next tap on stopping a fling, even where nothing may scroll.
+ */
+export function useScrollLock(area: RefObject<View | null>, dragging?: { get: () => unknown }): void {
     useEffect(() => {
-        const editor = editorRef.current;
-        if (!(editor instanceof HTMLElement)) return;
+        const element = area.current;
+        if (!(element instanceof HTMLElement)) return;
         const holdStill = (event: TouchEvent): void => {
-            if (zones.get() && event.cancelable) event.preventDefault();
+            const path = event.composedPath();
+            const held = dragging?.get() ?? path.slice(0, path.indexOf(element)).some(neverScrolls);
+            if (held && event.cancelable) event.preventDefault();
         };
-        editor.addEventListener('touchmove', holdStill, { passive: false });
-        return () => editor.removeEventListener('touchmove', holdStill);
-    }, [editorRef, zones]);
+        element.addEventListener('touchmove', holdStill, { passive: false });
+        return () => element.removeEventListener('touchmove', holdStill);
+    }, [area, dragging]);
 }
