@@ -161,7 +161,7 @@ test('the result is shared as an image @scoring', async ({ page }) => {
     await openApp(page, '/game/hawks/summary', { game: [WON] });
     await button(page, 'Share result').tap();
     const square = page.getByRole('radio', { name: '1:1' });
-    await expect(square).toContainText(/Riverside Foxes2Harbor Hawks1.*Jun Kim1 for 1 · 1 HR/);
+    await expect(square).toContainText(/Riverside Foxes2Harbor Hawks1.*Jun Kim1\sfor\s1 · 1\sHR/);
     await square.tap();
     const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Share image').tap()]);
     const png = await readFile(await download.path());

@@ -15,7 +15,7 @@ test('pitch limits warn on the card, carry rest into the next game and never blo
     await expect(button(page, 'Daily maximum Up to 67')).toBeVisible();
 
     await page.goto('/');
-    await expect(card).toContainText(/At least 3 of 67.*No rest needed/);
+    await expect(card).toContainText(/At least 3 of 67.*Check count for rest/);
     await card.tap();
     await button(page, 'Correct the count for Tanaka').tap();
     await textbox(page, 'Pitches in this game').fill('65');
@@ -28,7 +28,7 @@ test('pitch limits warn on the card, carry rest into the next game and never blo
     await expect(card).toContainText(/68 of 67 pitches.*Over limit/);
     await endGame(page);
     await finishRatings(page);
-    await expect(shown(page, 'Can pitch again on Thu, Apr 8')).toBeVisible();
+    await expect(shown(page, '68 pitches · Can pitch again on Thu, Apr 8')).toBeVisible();
 
     await page.clock.setSystemTime('2027-04-07T17:00');
     await page.goto('/');

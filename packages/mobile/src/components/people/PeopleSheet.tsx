@@ -65,6 +65,7 @@ export function PeopleSheet({ game, request: first, onClose }: Props): ReactElem
         haptics.succeed();
         const after = foldGame(store.getState().games.records[game.id] ?? game).now;
         if (now.us.field.P && !after.us.field.P) open({ kind: 'pitcher', side: 'us' });
+        else if (request.kind === 'arrival' && request.next) open(request.next);
         else onClose();
     };
 

@@ -48,7 +48,11 @@ function OurRelievers({ game, now, open, finish }: ViewProps): ReactElement {
                     onPress={() => finish((at) => changePitcher(at, 'us', player))}
                 />
             ))}
-            <ListRow icon="account-plus-outline" title={t('people.arrival.title')} onPress={() => open({ kind: 'arrival' })} />
+            <ListRow
+                icon="account-plus-outline"
+                title={t('people.arrival.title')}
+                onPress={() => open({ kind: 'arrival', next: { kind: 'pitcher', side: 'us' } })}
+            />
         </Card>
     );
 }

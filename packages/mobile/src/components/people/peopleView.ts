@@ -9,7 +9,8 @@ export type PeopleRequest =
     | { kind: 'runner'; base: number }
     | { kind: 'spot'; spot: SpotId }
     | { kind: 'order' }
-    | { kind: 'arrival' }
+    /** `next` opens once the player has arrived. */
+    | { kind: 'arrival'; next?: PeopleRequest }
     | { kind: 'leave'; playerId?: string }
     | { kind: 'pitchCounts' };
 

@@ -22,8 +22,15 @@ export interface PitchLoad {
 export const pitchesText = (count: number, atLeast: boolean, t: Translate): string =>
     t(atLeast ? 'pitching.count.atLeast' : 'pitching.count.exact', { count });
 
-function noteOn({ pitches, restDays, bar }: Arm, limits: PitchLimits, t: Translate): Pick<PitchLoad, 'note' | 'tone'> {
-    const rest = restDays > 0 ? t('pitching.card.rest', { count: restDays }) : t('pitching.card.noRest');
+/** A count that may be short never promises that no more rest is owed. */
+export function restText({ restDays: count, atLeast }: Arm, t: Translate): string {
+    if (count === 0) return t(atLeast ? 'pitching.card.unsure' : 'pitching.card.noRest');
+    return t(atLeast ? 'pitching.card.restAtLeast' : 'pitching.card.rest', { count });
+}
+
+function noteOn(arm: Arm, limits: PitchLimits, t: Translate): Pick<PitchLoad, 'note' | 'tone'> {
+    const { pitches, bar } = arm;
+    const rest = restText(arm, t);
     const left = limits.dailyMaximum - pitches;
     if (bar) return { note: t(`pitching.card.${bar === 'dailyMaximum' && left < 0 ? 'over' : bar}`, { rest }), tone: 'out' };
     return left <= NEARLY_DONE

@@ -53,6 +53,7 @@ export const games = {
     edit: {
         title: 'Edit game',
         rules: 'Rules for this game',
+        sidesSettled: 'Home and away can swap only before the first pitch.',
     },
     ratings: {
         title: 'Rate players',

@@ -24,6 +24,8 @@ export const pitching = {
         resting: 'Should be resting today',
         thirdDay: 'Third day in a row',
         caught: 'Caught too long to pitch',
+        unsure: 'Check count for rest',
+        restAtLeast: '{{count}}+ days of rest',
     },
     marks: {
         resting: 'Resting until {{day}}',
@@ -69,5 +71,6 @@ export const pitching = {
     after: {
         title: 'Rest after this game',
         backOn: 'Can pitch again on {{day}}',
+        notBefore: 'No pitching before {{day}}',
     },
 };

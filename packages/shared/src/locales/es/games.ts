@@ -56,6 +56,7 @@ export const games: Translation<typeof english> = {
     edit: {
         title: 'Editar juego',
         rules: 'Reglas de este juego',
+        sidesSettled: 'Local y visitante solo se cambian antes del primer lanzamiento.',
     },
     ratings: {
         title: 'Calificar jugadores',

@@ -19,7 +19,7 @@ export const pitching: Translation<typeof english> = {
     card: {
         rest_one: 'Descansa {{count}} día',
         rest_other: 'Descansa {{count}} días',
-        noRest: 'No debe descanso',
+        noRest: 'No necesita descanso',
         left_one: 'Queda {{count}} · {{rest}}',
         left_other: 'Quedan {{count}} · {{rest}}',
         dailyMaximum: 'Al límite · {{rest}}',
@@ -27,6 +27,8 @@ export const pitching: Translation<typeof english> = {
         resting: 'Hoy debe descansar',
         thirdDay: 'Tercer día seguido',
         caught: 'Ya recibió demasiado',
+        unsure: 'Revisa la cuenta',
+        restAtLeast: 'Descansa {{count}}+ días',
     },
     marks: {
         resting: 'Descansa; vuelve el {{day}}',
@@ -72,5 +74,6 @@ export const pitching: Translation<typeof english> = {
     after: {
         title: 'Descanso tras este juego',
         backOn: 'Puede volver a lanzar el {{day}}',
+        notBefore: 'No lanza antes del {{day}}',
     },
 };

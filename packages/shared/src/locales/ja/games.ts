@@ -56,6 +56,7 @@ export const games: Translation<typeof english> = {
     edit: {
         title: '試合を編集',
         rules: 'この試合のルール',
+        sidesSettled: '先攻・後攻を入れ替えられるのは、初球の前だけです。',
     },
     ratings: {
         title: '選手を評価',

@@ -23,6 +23,8 @@ export const pitching: Translation<typeof english> = {
         resting: '本日は休養日',
         thirdDay: '3日連続の登板',
         caught: '捕手イニング超過',
+        unsure: '投球数の確認が必要',
+        restAtLeast: '休養{{count}}日以上',
     },
     marks: {
         resting: '休養中 · {{day}}から登板可',
@@ -68,5 +70,6 @@ export const pitching: Translation<typeof english> = {
     after: {
         title: '試合後の休養',
         backOn: '{{day}}から登板可',
+        notBefore: '登板は早くても{{day}}から',
     },
 };

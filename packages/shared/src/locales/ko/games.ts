@@ -56,6 +56,7 @@ export const games: Translation<typeof english> = {
     edit: {
         title: '경기 수정',
         rules: '이 경기의 규칙',
+        sidesSettled: '홈과 원정은 첫 투구 전에만 바꿀 수 있습니다.',
     },
     ratings: {
         title: '선수 평가',

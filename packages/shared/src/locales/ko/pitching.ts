@@ -23,6 +23,8 @@ export const pitching: Translation<typeof english> = {
         resting: '오늘은 휴식일',
         thirdDay: '3일 연속 등판',
         caught: '포수 이닝 초과',
+        unsure: '투구수 확인 필요',
+        restAtLeast: '휴식 {{count}}일 이상',
     },
     marks: {
         resting: '휴식 중 · {{day}}부터 등판 가능',
@@ -68,5 +70,6 @@ export const pitching: Translation<typeof english> = {
     after: {
         title: '경기 후 휴식',
         backOn: '{{day}}부터 등판 가능',
+        notBefore: '빨라도 {{day}}부터 등판 가능',
     },
 };

@@ -56,6 +56,7 @@ export const games: Translation<typeof english> = {
     edit: {
         title: '編輯比賽',
         rules: '本場比賽的規則',
+        sidesSettled: '主客隊只能在第一球之前對調。',
     },
     ratings: {
         title: '為球員評分',

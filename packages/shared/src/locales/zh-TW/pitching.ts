@@ -23,6 +23,8 @@ export const pitching: Translation<typeof english> = {
         resting: '今天應該休息',
         thirdDay: '連續第三天投球',
         caught: '蹲捕局數過多',
+        unsure: '請確認投球數',
+        restAtLeast: '至少休息 {{count}} 天',
     },
     marks: {
         resting: '休息中 · {{day}} 起可投球',
@@ -68,5 +70,6 @@ export const pitching: Translation<typeof english> = {
     after: {
         title: '賽後休息',
         backOn: '{{day}} 起可再投球',
+        notBefore: '最快 {{day}} 才能再投球',
     },
 };

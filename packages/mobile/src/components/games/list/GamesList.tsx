@@ -20,6 +20,9 @@ function underMonths(oldestFirst: readonly GameSummary[]): Item[] {
     return [...new Set(items)];
 }
 
+const runningFirst = (oldestFirst: readonly GameHeading[]): GameHeading[] =>
+    [...oldestFirst].reverse().sort((one, other) => Number(other.state === 'inProgress') - Number(one.state === 'inProgress'));
+
 function MonthHeading({ month }: { month: Day }): ReactElement {
     const formatDate = useDateFormat();
     return (
@@ -49,7 +52,7 @@ export function GamesList({ unfinished, finals }: { unfinished: GameHeading[]; f
                 contentContainerStyle={styles.content}
                 ListHeaderComponent={
                     <View style={unfinished.length > 0 && styles.unfinished}>
-                        {[...unfinished].reverse().map(({ id }) => (
+                        {runningFirst(unfinished).map(({ id }) => (
                             <UnfinishedGameCard key={id} id={id} />
                         ))}
                     </View>

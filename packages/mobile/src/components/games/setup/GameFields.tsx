@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, FormTextField, Labelled, Segmented } from '../../common';
+import { AppText, Card, FormTextField, Labelled, Segmented } from '../../common';
 import { DateTimeField } from '../../dates/DateFields';
 import type { GameFormControl } from './gameForm';
 import { OpponentField } from './OpponentField';
@@ -28,7 +28,11 @@ export function GameFields({ control, knownOpponents = [], dateHint, sidesSettle
         <Card>
             <OpponentField control={control} known={knownOpponents} />
             <DateTimeField label={t('games.setup.date')} hint={dateHint} value={date} onChange={setDate} />
-            {!sidesSettled && (
+            {sidesSettled ? (
+                <Labelled label={t('games.setup.side')} hint={t('games.edit.sidesSettled')}>
+                    <AppText variant="heading">{t(`baseball.side.${homeAway}`)}</AppText>
+                </Labelled>
+            ) : (
                 <Labelled label={t('games.setup.side')} hint={t(`games.setup.bats.${homeAway}`)}>
                     <Segmented label={t('games.setup.side')} options={sides} value={homeAway} onChange={setHomeAway} />
                 </Labelled>

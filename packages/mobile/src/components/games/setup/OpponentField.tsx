@@ -49,7 +49,7 @@ export function OpponentField({ control, known }: Props): ReactElement {
                     contentContainerStyle={styles.chips}
                 >
                     {suggestions.map((name) => (
-                        <Chip key={name} icon="history" label={name} onPress={() => pick(name)} />
+                        <Chip key={name} icon="history" label={name} onPress={() => pick(name)} style={styles.chip} />
                     ))}
                 </ScrollView>
             )}
@@ -59,5 +59,6 @@ export function OpponentField({ control, known }: Props): ReactElement {
 
 const styles = StyleSheet.create({
     strip: { flexGrow: 0, marginHorizontal: -space.md },
+    chip: { maxWidth: 240 },
     chips: { gap: space.sm, paddingHorizontal: space.md },
 });
