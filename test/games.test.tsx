@@ -9,7 +9,11 @@ import { foxesGame } from '../dev/demo/foxesGame';
 import { renderApp } from './support/renderApp';
 import { testServices } from './support/testServices';
 
-const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+async function tap(name, role = 'button') {
+    const target = await screen.findByRole(role, { name });
+    await act(async () => fireEvent.press(target));
+}
+
 const gamesIn = (store) => Object.values(store.getState().games.records);
 const FINAL = recordEvent(foxesGame({ keys: ['single', 'homeRun'] }), END_GAME);
 
@@ -18,8 +22,10 @@ test('a double tap on Start makes one game, even with no players', async () => {
     fireEvent.changeText(screen.getByLabelText('Opponent'), ' 海風ホークス ');
     await tap('7 innings', 'radio');
     const start = screen.getByRole('button', { name: 'Start game' });
-    fireEvent.press(start);
-    fireEvent.press(start);
+    await act(async () => {
+        fireEvent.press(start);
+        fireEvent.press(start);
+    });
     expect(await screen.findByTestId('pitcher-card')).toBeOnTheScreen();
     expect(gamesIn(store)).toMatchObject([{ opponent: '海風ホークス', state: 'inProgress', setup: { rules: { innings: 7 } } }]);
 });
