@@ -8,13 +8,36 @@ export const key = (page: Page, name: Key) => page.getByTestId(`key-${name}`);
 export const panel = (page: Page) => page.getByRole('group', { name: 'Last play', exact: true });
 export const lastPlay = (page: Page) => page.getByTestId('last-play');
 
-export async function press(page: Page, ...keys: Key[]) {
-    for (const name of keys) await key(page, name).tap();
+/** Where each key is, by its name. */
+export async function keyBoxes(page: Page) {
+    const boxes = await page
+        .getByTestId(/^key-/)
+        .evaluateAll((keys) =>
+            keys.map((each) => [each.dataset.testid!.replace('key-', ''), each.getBoundingClientRect().toJSON()])
+        );
+    return Object.fromEntries(boxes) as Record<Key, DOMRect>;
+}
+
+/** Waits for the first key alone. The rest are tapped where they are, without a look at the screen. */
+export async function press(page: Page, first: Key, ...rest: Key[]) {
+    await key(page, first).tap();
+    if (rest.length === 0) return;
+    const boxes = await keyBoxes(page);
+    for (const { x, y, width, height } of rest.map((name) => boxes[name]))
+        await page.touchscreen.tap(x + width / 2, y + height / 2);
 }
 
 /** Taps by test id: `runner-1`, `runner-play-steal`, `variant-doublePlay`, `base-<from>-third`, `fielder-SS`. */
 export async function choose(page: Page, ...ids: string[]) {
     for (const id of ids) await page.getByTestId(id).tap();
+}
+
+/** One tap a word, each a key or a test id: "single out variant-doublePlay". */
+export async function score(page: Page, taps: string) {
+    for (const run of taps.split(/(\S+-\S+)/).map((part) => part.trim())) {
+        if (run.includes('-')) await choose(page, run);
+        else if (run) await press(page, ...(run.split(/\s+/) as [Key, ...Key[]]));
+    }
 }
 
 export async function chooseFromMore(page: Page, action: string) {

@@ -6,7 +6,7 @@ import { View, type ViewProps } from 'react-native';
 import { makeStyles } from '../../styles/theme';
 import { AdjustRows } from './AdjustRows';
 import { bagName } from './bagName';
-import { EarlierPlay } from './EarlierPlay';
+import { EarlierPlays } from './EarlierPlays';
 import { PANEL_EDGE, panelHeight, type LiveLayout } from './liveLayout';
 import { OfferRow } from './OfferRow';
 import { PanelButton } from './PanelButton';
@@ -98,7 +98,9 @@ export function LastPlayPanel({ game, scorer, layout }: Props): ReactElement {
                     />
                 )}
             </View>
-            {usedRows < freeRows && offers.length === 0 && <EarlierPlay fold={fold} nameOf={nameOf} height={rowHeight} />}
+            {usedRows < freeRows && offers.length === 0 && (
+                <EarlierPlays fold={fold} nameOf={nameOf} rows={freeRows - usedRows} rowHeight={rowHeight} />
+            )}
             {offers.map((offer) => (
                 <OfferRow key={offer.message} offer={offer} height={rowHeight} />
             ))}

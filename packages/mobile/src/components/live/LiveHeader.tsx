@@ -61,10 +61,11 @@ interface BarProps extends PropsWithChildren {
     dense: boolean;
 }
 
-const LiveBar = memo(function LiveBar({ gameId, title, misfits, children }: BarProps): ReactElement {
+const LiveBar = memo(function LiveBar({ gameId, title, misfits, dense, children }: BarProps): ReactElement {
     return (
         <AppBar
             back
+            dense={dense}
             title={title}
             center={children}
             actions={

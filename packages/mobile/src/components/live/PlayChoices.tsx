@@ -26,7 +26,7 @@ export function PlayChoices({ panel: { variants, runners, fielders }, nameOf, on
                 </Section>
             )}
             {runners.map(({ playerId, from, bases, marks }) => (
-                <Section key={from} title={nameOf(playerId)}>
+                <Section key={from} testID={`choices-${from}`} title={nameOf(playerId)}>
                     {bases.length > 1 && (
                         <ChipRow exclusive label={nameOf(playerId)}>
                             {bases.map(({ id, selected, event }) => (
@@ -60,9 +60,9 @@ export function PlayChoices({ panel: { variants, runners, fielders }, nameOf, on
     );
 }
 
-function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+function Section({ title, testID, children }: PropsWithChildren<{ title: string; testID?: string }>): ReactElement {
     return (
-        <View style={styles.section}>
+        <View testID={testID} style={styles.section}>
             <SectionLabel>{title}</SectionLabel>
             {children}
         </View>

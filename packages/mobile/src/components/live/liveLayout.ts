@@ -50,7 +50,8 @@ function wideLayout({ width, height }: Size): LiveLayout {
     const landscape = width > height;
     const keyHeight = clamp(Math.round(height / 12), TOUCH_TARGET, 88);
     const aboveKeys = height - HEADER_HEIGHT.wide - KEY_ROWS * keyHeight - 4 * gap + 2 * CELL_INSET;
-    const panelRows = clamp(Math.floor((aboveKeys * (landscape ? 0.76 : 0.62)) / rowHeight) - 1, 2, 8);
+    const leastForCards = landscape ? 84 : 240;
+    const panelRows = clamp(Math.floor((aboveKeys - leastForCards - panelHeight(0, rowHeight)) / rowHeight), 2, 8);
     const forCards = aboveKeys - panelHeight(panelRows, rowHeight);
     const cardHeight = landscape ? forCards : (forCards - gap) / 2;
     const columnWidth = clamp(width * (landscape ? 0.42 : 0.5), 312, 560);
