@@ -1,5 +1,5 @@
 import { foxesGame } from '../dev/demo/foxesGame';
-import { button, checkbox, dialog, expect, openApp, test } from './support/app';
+import { button, checkbox, dialog, expect, openApp, radio, test } from './support/app';
 import { choose, chooseFromMore, expectCount, expectHalf, expectRow, lastPlay, panel, press, score } from './support/live';
 
 const openGame = (page, options = {}) => openApp(page, '/', { game: [foxesGame(options)] });
@@ -87,6 +87,19 @@ test.describe('on a small phone', { tag: '@scoring' }, () => {
         await expect(button(page, 'Okafor on third.')).toBeVisible();
         await button(page, 'Redo').tap();
         await expectHalf(page, 'Bottom 1st');
+    });
+
+    test('a correction that leaves a later play without its runner is marked, and the game can be suspended', async ({ page }) => {
+        await openGame(page, { keys: ['single', 'double'] });
+        await chooseFromMore(page, 'Play log');
+        await button(page, /^Okafor singles/).tap();
+        await radio(page, 'Strikeout').tap();
+        await button(page, 'Done').tap();
+        await button(page, 'Back').tap();
+        await expect(button(page, 'Play log: 1 play no longer fits')).toBeVisible();
+
+        await chooseFromMore(page, 'Suspend game');
+        await expect(page).toHaveURL(/\/games$/);
     });
 
     test('home and away swap before the first pitch, and our errors go to a fielder', async ({ page }) => {

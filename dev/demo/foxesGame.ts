@@ -28,22 +28,24 @@ interface Options {
     rules?: Partial<GameRules>;
     /** The bench bats too: Diaz, Novak and Lin. */
     everyoneBats?: boolean;
+    absent?: string[];
     /** What has been scored so far. */
     keys?: ScoringKey[];
 }
 
 /** The game `hawks`, under way. The order is Okafor, Kim, Ortiz, Brooks, Rivera, Chen, Tanaka, Walsh, Silva. */
-export function foxesGame({ homeAway = 'away', rules, everyoneBats, keys = [] }: Options = {}): Game {
-    const battingOrder = [...new Set([...Object.values(SLOTS), ...(everyoneBats ? FOXES_PLAYERS.map(({ id }) => id) : [])])];
+export function foxesGame({ homeAway = 'away', rules, everyoneBats, absent = [], keys = [] }: Options = {}): Game {
+    const players = FOXES_PLAYERS.filter(({ id }) => !absent.includes(id));
+    const battingOrder = [...new Set([...Object.values(SLOTS), ...(everyoneBats ? players.map(({ id }) => id) : [])])];
     const draft = createGame({
         id: 'hawks',
         teamId: FOXES.id,
         opponent: 'Harbor Hawks',
-        date: '2027-04-03T10:00',
+        date: '2026-09-12T10:00',
         homeAway,
         rules: { ...DEFAULT_GAME_RULES, innings: 6, ...rules },
         lineup: { slots: SLOTS, battingOrder, formation: 'standard', orderMode: everyoneBats ? 'everyone' : 'nine' },
-        players: FOXES_PLAYERS,
+        players,
     });
     return keys.reduce(
         (game, key) => {

@@ -1,5 +1,5 @@
 import { BASE_POINTS, frameField, toPixels, type Box } from '@rosinbook/shared/field';
-import { playerNames, playerOf, type Runner, type Situation } from '@rosinbook/shared/game';
+import { bagName, playerNames, playerOf, type Runner, type Situation } from '@rosinbook/shared/game';
 import { initialsOf } from '@rosinbook/shared/roster';
 import { brand, radius, space, TOUCH_TARGET } from '@rosinbook/shared/theme';
 import type { Uniform } from '@rosinbook/shared/uniform';
@@ -11,7 +11,6 @@ import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { AppText, PlayerToken, Touchable } from '../common';
 import { Field } from '../field/Field';
 import { OPPONENT_UNIFORM } from '../people/opponentUniform';
-import { bagName } from './bagName';
 
 const DIAMOND: Box = { x: 19, y: 38, width: 62, height: 56 };
 const RING = 3;

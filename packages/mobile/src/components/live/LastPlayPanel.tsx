@@ -1,11 +1,10 @@
-import { describeStep, foldGame, lastPlayPanel, playerNames, type Game } from '@rosinbook/shared/game';
+import { bagName, describeStep, foldGame, lastPlayPanel, playerNames, type Game } from '@rosinbook/shared/game';
 import { radius } from '@rosinbook/shared/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import { makeStyles } from '../../styles/theme';
 import { AdjustRows } from './AdjustRows';
-import { bagName } from './bagName';
 import { EarlierPlays } from './EarlierPlays';
 import { PANEL_EDGE, panelHeight, type LiveLayout } from './liveLayout';
 import { OfferRow } from './OfferRow';

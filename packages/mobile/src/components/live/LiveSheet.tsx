@@ -2,6 +2,7 @@ import { describeStep, foldGame, lastPlayPanel, playerNames, type Game } from '@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../common';
+import { CatchUpSheet } from '../corrections';
 import { PeopleSheet, type PeopleRequest } from '../people/PeopleSheet';
 import { MoreSheet } from './MoreSheet';
 import { numberedName } from './numberedName';
@@ -16,14 +17,14 @@ interface Props {
 }
 
 /** The one sheet that is open over the live screen. */
-export function LiveSheet({ game, request, actions }: Props & { request: SheetRequest }): ReactElement | null {
+export function LiveSheet({ game, request, actions }: Props & { request: SheetRequest }): ReactElement {
     switch (request.kind) {
         case 'more':
             return <MoreSheet game={game} actions={actions} />;
         case 'adjust':
             return <AdjustSheet game={game} actions={actions} />;
         case 'catchUp':
-            return null;
+            return <CatchUpSheet game={game} onClose={actions.closeSheet} />;
         default:
             return <PeopleSheet game={game} request={request} onClose={actions.closeSheet} />;
     }

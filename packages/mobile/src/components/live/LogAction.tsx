@@ -12,7 +12,7 @@ export const LogAction = memo(function LogAction({ gameId, misfits }: { gameId: 
         <View>
             <AppBarAction
                 icon="format-list-text"
-                label={misfits > 0 ? t('live.more.logWithMisfits', { count: misfits }) : t('live.more.log')}
+                label={misfits > 0 ? t('live.more.logWithMisfits', { count: misfits }) : t('corrections.title')}
                 onPress={() => router.navigate(`/game/${gameId}/log`)}
             />
             {misfits > 0 && (

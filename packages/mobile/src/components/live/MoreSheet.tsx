@@ -39,13 +39,13 @@ export function MoreSheet({ game, actions }: { game: Game; actions: ScorerAction
             actions={[
                 {
                     icon: misfits > 0 ? 'alert-outline' : 'format-list-text',
-                    label: t('live.more.log'),
-                    detail: misfits > 0 ? t('live.more.misfits', { count: misfits }) : t('live.more.logDetail'),
+                    label: t('corrections.title'),
+                    detail: misfits > 0 ? t('corrections.misfitCount', { count: misfits }) : t('live.more.logDetail'),
                     onPress: open('log'),
                 },
                 isOpen && {
                     icon: 'fast-forward-outline',
-                    label: t('live.more.catchUp'),
+                    label: t('corrections.catchUp.title'),
                     detail: t('live.more.catchUpDetail'),
                     onPress: () => actions.openSheet({ kind: 'catchUp' }),
                 },

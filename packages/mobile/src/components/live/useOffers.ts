@@ -1,4 +1,4 @@
-import { END_GAME, foldGame, nextSteps, playerNames, START_GAME, UNASSIGNED, type Game } from '@rosinbook/shared/game';
+import { END_GAME, foldGame, nextSteps, playerNames, UNASSIGNED, type Game } from '@rosinbook/shared/game';
 import { useTranslation } from 'react-i18next';
 import type { Offer } from './OfferRow';
 import type { Scorer } from './useScorer';
@@ -8,13 +8,11 @@ export function useOffers(game: Game, { refusal, actions }: Scorer): Offer[] {
     const { t } = useTranslation();
 
     if (game.state === 'final') {
-        const action = { label: t('live.reopen'), onPress: () => actions.record(START_GAME) };
+        const action = { label: t('live.reopen'), onPress: actions.playOn };
         return [{ message: t('plays.refusals.gameOver'), tone: refusal && 'warning', action }];
     }
     if (game.state === 'suspended') {
-        return [
-            { message: t('live.suspended'), action: { label: t('live.resume'), onPress: () => actions.record(() => undefined) } },
-        ];
+        return [{ message: t('live.suspended'), action: { label: t('live.resume'), onPress: actions.playOn } }];
     }
 
     const nameOf = playerNames(foldGame(game).now, t);

@@ -15,7 +15,7 @@ import { useMemo, useState, type Dispatch, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsk } from '../../hooks/useMessages';
 import { haptics } from '../../services/haptics';
-import { recordInGame, type BuildEvent } from '../../state/games/thunks';
+import { continueGame, recordInGame, type BuildEvent } from '../../state/games/thunks';
 import { useAppStore } from '../../state/hooks';
 import { pressScoringKey, scoreInGame } from '../../state/live/thunks';
 import type { PadKey } from './Keypad';
@@ -29,6 +29,8 @@ export interface ScorerActions {
     undo: () => void;
     redo: () => void;
     endGame: () => void;
+    /** Resumes or reopens. */
+    playOn: () => void;
     tapRunner: (runner: Runner) => void;
     closeRunner: () => void;
     chooseRunner: (from: number) => void;
@@ -106,6 +108,7 @@ export function useScorer(game: Game): Scorer {
                 haptics.succeed();
                 router.replace(`/game/${gameId}/ratings`);
             },
+            playOn: () => store.dispatch(continueGame(gameId)),
             tapRunner: ({ base, playerId }) => {
                 const latest = store.getState().games.records[gameId];
                 if (!latest || latest.state === 'final') return setRefusal('gameOver');

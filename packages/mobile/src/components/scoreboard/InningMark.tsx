@@ -1,4 +1,4 @@
-import type { Half } from '@rosinbook/shared/game';
+import { halfName, inningName, type Half } from '@rosinbook/shared/game';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,9 +12,8 @@ interface Props {
 
 export const InningMark = memo(function InningMark({ inning, half, compact }: Props): ReactElement {
     const { t } = useTranslation();
-    const nth = t('spectator.inning', { count: inning, ordinal: true });
     return (
-        <View accessible role="img" testID="inning" aria-label={t(`spectator.half.${half}`, { inning: nth })} style={styles.mark}>
+        <View accessible role="img" testID="inning" aria-label={halfName({ inning, half }, t)} style={styles.mark}>
             <Icon name={half === 'top' ? 'menu-up' : 'menu-down'} size={compact ? 28 : 34} color="accent" />
             <AppText
                 variant="figureLarge"
@@ -23,7 +22,7 @@ export const InningMark = memo(function InningMark({ inning, half, compact }: Pr
                 allowFontScaling={false}
                 style={[styles.nth, compact && styles.compact]}
             >
-                {nth}
+                {inningName(inning, t)}
             </AppText>
         </View>
     );

@@ -11,6 +11,7 @@ import { LiveHeader, Scoreboard } from '../../components/live/LiveHeader';
 import { LEAST_HEIGHT, liveLayout } from '../../components/live/liveLayout';
 import { LiveSheet } from '../../components/live/LiveSheet';
 import { Matchup } from '../../components/live/Matchup';
+import { TrailingLog } from '../../components/live/TrailingLog';
 import { useScorer } from '../../components/live/useScorer';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useWideLayout } from '../../hooks/useWideLayout';
@@ -69,7 +70,9 @@ function LiveScoring({ game }: { game: Game }): ReactElement {
                     <Scoreboard game={game} names={names} kind={kind} />
                     <View style={pair}>
                         {bases}
-                        <View style={styles.log} />
+                        <View style={styles.log}>
+                            <TrailingLog game={game} />
+                        </View>
                     </View>
                 </View>
                 <View style={{ width: layout.width, gap }}>

@@ -1,13 +1,12 @@
-import { pressKey, resumeGameOn, type JournalEvent, type KeyPress, type ScoringKey } from '@rosinbook/shared/game';
-import { toDay } from '@rosinbook/shared/time';
-import { recordInGame, type BuildEvent } from '../games/thunks';
+import { pressKey, type JournalEvent, type KeyPress, type ScoringKey } from '@rosinbook/shared/game';
+import { continueGame, recordInGame, type BuildEvent } from '../games/thunks';
 import type { AppThunk } from '../store';
 
 /** Scoring in a suspended game resumes it, so that the pitches count on the day they are thrown. */
 export const scoreInGame =
     (gameId: string, source: JournalEvent | BuildEvent): AppThunk =>
-    (dispatch) => {
-        dispatch(recordInGame(gameId, (_now, { state }) => (state === 'suspended' ? resumeGameOn(toDay(new Date())) : undefined)));
+    (dispatch, getState) => {
+        if (getState().games.records[gameId]?.state === 'suspended') dispatch(continueGame(gameId));
         dispatch(recordInGame(gameId, source));
     };
 

@@ -65,13 +65,9 @@ export const live = {
         message: 'The final score will be {{us}} {{ourRuns}}, {{them}} {{theirRuns}}.',
     },
     more: {
-        log: 'Play log',
         logDetail: 'Change, insert or delete any play',
         logWithMisfits_one: 'Play log: {{count}} play no longer fits',
         logWithMisfits_other: 'Play log: {{count}} plays no longer fit',
-        misfits_one: '{{count}} play no longer fits',
-        misfits_other: '{{count}} plays no longer fit',
-        catchUp: 'Catch up',
         catchUpDetail: 'Set the count, outs, runners or batter',
         swapSides: 'Swap home and away',
         boxScore: 'Box score',

@@ -68,13 +68,9 @@ export const live: Translation<typeof english> = {
         message: 'El marcador final será {{us}} {{ourRuns}}, {{them}} {{theirRuns}}.',
     },
     more: {
-        log: 'Registro de jugadas',
         logDetail: 'Cambia, inserta o borra una jugada',
         logWithMisfits_one: 'Registro de jugadas: {{count}} jugada ya no encaja',
         logWithMisfits_other: 'Registro de jugadas: {{count}} jugadas ya no encajan',
-        misfits_one: '{{count}} jugada ya no encaja',
-        misfits_other: '{{count}} jugadas ya no encajan',
-        catchUp: 'Ponerse al día',
         catchUpDetail: 'Fija cuenta, outs, corredores o bateador',
         swapSides: 'Invertir local y visitante',
         boxScore: 'Resumen del juego',

@@ -68,11 +68,8 @@ export const live: Translation<typeof english> = {
         message: '最終スコアは{{us}} {{ourRuns}}、{{them}} {{theirRuns}}になります。',
     },
     more: {
-        log: 'プレー記録',
         logDetail: 'プレーの修正・挿入・削除',
         logWithMisfits_other: 'プレー記録：つじつまの合わないプレーが{{count}}件',
-        misfits_other: 'つじつまの合わないプレーが{{count}}件',
-        catchUp: '状況を合わせる',
         catchUpDetail: 'カウント・アウト・走者・打者を設定',
         swapSides: '先攻と後攻を入れ替える',
         boxScore: 'ボックススコア',

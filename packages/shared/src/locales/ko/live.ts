@@ -68,11 +68,8 @@ export const live: Translation<typeof english> = {
         message: '최종 점수: {{us}} {{ourRuns}}, {{them}} {{theirRuns}}',
     },
     more: {
-        log: '플레이 기록',
         logDetail: '플레이를 수정, 추가, 삭제합니다',
         logWithMisfits_other: '플레이 기록: 맞지 않는 플레이 {{count}}개',
-        misfits_other: '맞지 않는 플레이 {{count}}개',
-        catchUp: '상황 맞추기',
         catchUpDetail: '볼카운트, 아웃, 주자, 타자를 설정합니다',
         swapSides: '홈과 원정 바꾸기',
         boxScore: '경기 기록표',

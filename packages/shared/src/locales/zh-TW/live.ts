@@ -68,11 +68,8 @@ export const live: Translation<typeof english> = {
         message: '最終比分為{{us}} {{ourRuns}}，{{them}} {{theirRuns}}。',
     },
     more: {
-        log: '比賽紀錄',
         logDetail: '修改、插入或刪除任何一球',
         logWithMisfits_other: '比賽紀錄：{{count}}筆紀錄前後不符',
-        misfits_other: '{{count}}筆紀錄前後不符',
-        catchUp: '校正場上狀況',
         catchUpDetail: '設定球數、出局數、跑者或打者',
         swapSides: '對調主客隊',
         boxScore: '攻守數據',
