@@ -1,4 +1,14 @@
-import { changeDefense, END_GAME, foldGame, mapNames, pinchHit, recordEvent, SUSPEND_GAME, UNDO } from '@rosinbook/shared/game';
+import {
+    changeDefense,
+    END_GAME,
+    foldGame,
+    insertEvent,
+    mapNames,
+    pinchHit,
+    recordEvent,
+    SUSPEND_GAME,
+    UNDO,
+} from '@rosinbook/shared/game';
 import { FOXES } from '../dev/demo/foxes';
 import { foxesGame } from '../dev/demo/foxesGame';
 import { button, expect, tab } from './support/app';
@@ -36,6 +46,17 @@ test.describe('the spectator page', { tag: '@live' }, () => {
         await expect(plays(page)).toHaveText([/4–0/, /2–0/]);
         coach.show(recordEvent(homer, UNDO));
         await expect(plays(page)).toHaveText([/2–0/]);
+    });
+
+    test('a play that a correction puts past the third out is left out', async ({ page, watch }) => {
+        const game = foxesGame({ keys: ['out', 'out', 'homeRun'] });
+        const coach = await watch(game);
+        await expect(headline(page)).toHaveText('Riverside Foxes 1, Harbor Hawks 0');
+
+        const strikeout = foxesGame({ keys: ['out', 'out', 'strikeout'] }).journal.at(-1).event;
+        coach.show(recordEvent(game, insertEvent(foldGame(game).steps.at(-1).id, strikeout)));
+        await expect(headline(page)).toHaveText('Riverside Foxes 0, Harbor Hawks 0');
+        await expect(plays(page)).toHaveText([/strikes out/, /is out/, /is out/]);
     });
 
     test('the score is on every tab, and the keyboard and a reload keep the place', async ({ page, watch }) => {

@@ -1,4 +1,13 @@
-import { foldGame, lineScore, type GameState, type Scoresheet, type Side, type Situation } from '@rosinbook/shared/game';
+import {
+    foldGame,
+    lineScore,
+    playLog,
+    type GameState,
+    type LogHalf,
+    type Scoresheet,
+    type Side,
+    type Situation,
+} from '@rosinbook/shared/game';
 import type { BroadcastDetails, BroadcastStatus, WatchedGame } from '@rosinbook/shared/protocol';
 import { shortTeamNames } from '@rosinbook/shared/scoreboard';
 import { brand } from '@rosinbook/shared/theme';
@@ -11,6 +20,7 @@ export interface GameView extends Scoresheet, Pick<BroadcastDetails, 'pitchLimit
     /** Someone is up. False from the last out, even before the coach ends the game. */
     inPlay: boolean;
     now: Situation;
+    log: LogHalf[];
     teams: Record<Side, { name: string; shortName: string; colors: TokenColors }>;
 }
 
@@ -20,6 +30,10 @@ function phaseOf(state: GameState, status: BroadcastStatus): Phase {
     if (state === 'final' || status === 'ended') return 'final';
     return state === 'suspended' ? state : status;
 }
+
+/** A correction can push a play past the third out, where it counts for nothing. */
+const countedPlays = (game: Scoresheet): LogHalf[] =>
+    playLog(game).map((half) => ({ ...half, rows: half.rows.filter(({ misfit }) => misfit !== 'afterThirdOut') }));
 
 export function viewOf({ details, journal, status }: WatchedGame): GameView {
     const { setup, teamName, opponent, uniform, pitchLimit, youtubeId } = details;
@@ -31,5 +45,5 @@ export function viewOf({ details, journal, status }: WatchedGame): GameView {
     };
     const phase = phaseOf(state, status);
     const inPlay = phase !== 'final' && lineScore({ setup, journal }).current !== undefined;
-    return { setup, journal, phase, inPlay, now, teams, pitchLimit, youtubeId };
+    return { setup, journal, phase, inPlay, now, log: countedPlays({ setup, journal }), teams, pitchLimit, youtubeId };
 }

@@ -1,4 +1,3 @@
-import { playLog } from '@rosinbook/shared/game';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GameView } from '../../broadcast/gameView';
@@ -10,9 +9,7 @@ const SHOWN = 5;
 /** Keeps the game in sight beside the video and the cheers. */
 export const LatestPlays = memo(function LatestPlays({ game }: { game: GameView }): ReactElement {
     const { t } = useTranslation();
-    const rows = playLog(game)
-        .flatMap((half) => half.rows)
-        .slice(-SHOWN);
+    const rows = game.log.flatMap((half) => half.rows).slice(-SHOWN);
     return (
         <Stack>
             <SectionLabel>{t('spectator.plays.latest')}</SectionLabel>

@@ -1,6 +1,6 @@
 import styled from '@emotion/styled';
 import { mdiBaseballBat } from '@mdi/js';
-import { halfName, playLog } from '@rosinbook/shared/game';
+import { halfName } from '@rosinbook/shared/game';
 import { space } from '@rosinbook/shared/theme';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,7 @@ const FILTERS = ['all', 'scoring'] as const;
 export const PlayByPlay = memo(function PlayByPlay({ game }: { game: GameView }): ReactElement {
     const { t } = useTranslation();
     const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
-    const halves = playLog(game)
+    const halves = game.log
         .map((half) => ({ ...half, rows: half.rows.filter(({ score }) => filter === 'all' || score) }))
         .filter(({ rows }) => rows.length > 0)
         .reverse();
