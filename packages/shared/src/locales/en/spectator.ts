@@ -8,14 +8,6 @@ export const spectator = {
     lineScore: 'Score by inning',
     finalAfter: 'Final/{{innings}}',
     endOf: 'End of {{innings}}',
-    inning_ordinal_one: '{{count}}st',
-    inning_ordinal_two: '{{count}}nd',
-    inning_ordinal_few: '{{count}}rd',
-    inning_ordinal_other: '{{count}}th',
-    half: {
-        top: 'Top {{inning}}',
-        bottom: 'Bottom {{inning}}',
-    },
     pill: {
         live: 'Live',
         waiting: 'Waiting',

@@ -11,14 +11,6 @@ export const spectator: Translation<typeof english> = {
     lineScore: 'Carreras por entrada',
     finalAfter: 'Final/{{innings}}',
     endOf: 'Fin de la {{innings}}.ª',
-    inning_ordinal_one: '{{count}}.ª',
-    inning_ordinal_two: '{{count}}.ª',
-    inning_ordinal_few: '{{count}}.ª',
-    inning_ordinal_other: '{{count}}.ª',
-    half: {
-        top: 'Alta de la {{inning}}',
-        bottom: 'Baja de la {{inning}}',
-    },
     pill: {
         live: 'En vivo',
         waiting: 'En espera',

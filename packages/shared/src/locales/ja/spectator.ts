@@ -11,13 +11,6 @@ export const spectator: Translation<typeof english> = {
     lineScore: 'イニングごとの得点',
     finalAfter: '終了/{{innings}}回',
     endOf: '{{innings}}回終了',
-    inning_ordinal_two: '{{count}}回',
-    inning_ordinal_few: '{{count}}回',
-    inning_ordinal_other: '{{count}}回',
-    half: {
-        top: '{{inning}}表',
-        bottom: '{{inning}}裏',
-    },
     pill: {
         live: '配信中',
         waiting: '待機中',

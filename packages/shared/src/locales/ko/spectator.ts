@@ -11,13 +11,6 @@ export const spectator: Translation<typeof english> = {
     lineScore: '이닝별 점수',
     finalAfter: '종료/{{innings}}회',
     endOf: '{{innings}}회 종료',
-    inning_ordinal_two: '{{count}}회',
-    inning_ordinal_few: '{{count}}회',
-    inning_ordinal_other: '{{count}}회',
-    half: {
-        top: '{{inning}}초',
-        bottom: '{{inning}}말',
-    },
     pill: {
         live: '생중계',
         waiting: '대기 중',

@@ -11,13 +11,6 @@ export const spectator: Translation<typeof english> = {
     lineScore: '各局比分',
     finalAfter: '終場/{{innings}}局',
     endOf: '{{innings}}局結束',
-    inning_ordinal_two: '{{count}}局',
-    inning_ordinal_few: '{{count}}局',
-    inning_ordinal_other: '{{count}}局',
-    half: {
-        top: '{{inning}}上',
-        bottom: '{{inning}}下',
-    },
     pill: {
         live: '直播中',
         waiting: '等待中',
