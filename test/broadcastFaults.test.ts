@@ -3,6 +3,7 @@ import { stopBroadcast } from '@rosinbook/mobile/src/state/broadcasts/thunks';
 import { gameSaved } from '@rosinbook/mobile/src/state/games/gamesSlice';
 import { NAME_STYLES, publicName } from '@rosinbook/shared/broadcast';
 import {
+    batterEvent,
     boxScore,
     changeDefense,
     editEvent,
@@ -12,7 +13,6 @@ import {
     joinGame,
     lineScore,
     mapNames,
-    pressKey,
     recordEvent,
     REDO,
     START_GAME,
@@ -28,7 +28,7 @@ const pick = (list, n) => list[n % list.length];
 
 function correctionOf(game, n) {
     const step = pick(foldGame(game).steps, n);
-    return step && (n % 2 ? editEvent(step.id, pressKey(game, 'triple').event) : { type: 'DELETE', targets: [step.id] });
+    return step && (n % 2 ? editEvent(step.id, batterEvent(foldGame(game).now, 'triple')) : { type: 'DELETE', targets: [step.id] });
 }
 
 /** As a restored backup does: later entries then reuse numbers that the server already holds. */
@@ -91,5 +91,5 @@ test('after any mix of faults, undos, edits and restarts, the spectator’s game
         expect(status).toBe({ inProgress: 'live', suspended: 'stopped', final: 'ended' }[game.state]);
         for (const report of [lineScore, boxScore]) expect(report({ setup: details.setup, journal })).toEqual(report(game));
     });
-    await fc.assert(property, { seed: 11, numRuns: Number(process.env.RUNS ?? 60) });
+    await fc.assert(property, { seed: 11, numRuns: 120 });
 });

@@ -1,5 +1,5 @@
 import { redirectSystemPath } from '@rosinbook/mobile/app/+native-intent';
-import { createSharingServices } from '@rosinbook/mobile/src/services/createServices';
+import { createSharingServices } from '@rosinbook/mobile/src/services/createSharingServices';
 import * as Linking from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { createHash } from 'node:crypto';

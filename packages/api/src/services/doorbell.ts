@@ -1,3 +1,4 @@
+import { clearTimeout, setTimeout } from 'node:timers';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { connectionOptions } from './database';
