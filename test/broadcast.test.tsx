@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
-import { sampleGame } from '../dev/api/sampleGame';
+import { foxesGame } from '../dev/demo/foxesGame';
 import { renderApp } from './support/renderApp';
 import { fakeSharing } from './support/sharing';
 import { testServices } from './support/testServices';
@@ -15,7 +15,7 @@ async function press(name: string, role = 'button') {
 test('a coach checks the YouTube link, signs in, shares the code and stops', async () => {
     const { api, sharing, watch } = fakeSharing();
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-    const { store } = await renderApp('/game/hawks/broadcast', { ...testServices({ game: [sampleGame()] }), sharing });
+    const { store } = await renderApp('/game/hawks/broadcast', { ...testServices({ game: [foxesGame()] }), sharing });
 
     fireEvent.changeText(screen.getByLabelText('YouTube link (optional)'), 'youtube.com/@foxes/live');
     expect(screen.getByText(/That is a channel’s link/)).toBeOnTheScreen();
@@ -41,7 +41,7 @@ test('a coach checks the YouTube link, signs in, shares the code and stops', asy
 
 test('with no network, going live says so and can be tried again', async () => {
     const { network, sharing } = fakeSharing();
-    await renderApp('/game/hawks/broadcast', { ...testServices({ game: [sampleGame()] }), sharing });
+    await renderApp('/game/hawks/broadcast', { ...testServices({ game: [foxesGame()] }), sharing });
     network.faults = { refuse: true };
     await press('Sign in with Google');
     expect(screen.getByText(/couldn’t be reached/)).toBeOnTheScreen();

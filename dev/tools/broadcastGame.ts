@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { foldGame, recordEvent } from '@rosinbook/shared/game';
 import { databaseUrl, ensureDatabase } from '../api/database';
 import { startDevApi } from '../api/devApi';
-import { sampleGame } from '../api/sampleGame';
+import { foxesGame } from '../demo/foxesGame';
 import { goLive } from '../api/scriptedCoach';
 import { simulateGame } from '../demo/simulateGame';
 
@@ -19,7 +19,7 @@ const { values } = parseArgs({
 async function broadcastGame(): Promise<void> {
     await ensureDatabase();
     const { port } = await startDevApi({ databaseUrl, port: Number(values.port) });
-    let game = sampleGame({ homeAway: 'home' });
+    let game = foxesGame({ homeAway: 'home' });
     const coach = await goLive(`http://127.0.0.1:${port}`, game);
     console.log(`Watch at ${coach.link}`);
 

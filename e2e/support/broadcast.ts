@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import { randomUUID } from 'node:crypto';
 import { PNG } from 'pngjs';
-import { sampleGame } from '../../dev/api/sampleGame';
+import { foxesGame } from '../../dev/demo/foxesGame';
 import { test as base, button, openApp } from './app';
 
 /** `fan` is another phone: its own storage, and its own connection. */
@@ -16,7 +16,7 @@ export const test = base.extend<{ fan: Page }>({
 
 /** Every test signs in as the same coach, so each needs a game of its own. */
 export async function openGame(page: Page) {
-    const game = sampleGame({ id: randomUUID() });
+    const game = { ...foxesGame(), id: randomUUID() };
     await openApp(page, `/game/${game.id}/live`, { game: [game] });
 }
 

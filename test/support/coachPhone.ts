@@ -8,7 +8,7 @@ import { recordInGame } from '@rosinbook/mobile/src/state/games/thunks';
 import { launch } from '@rosinbook/mobile/src/state/launch';
 import { readGames } from '@rosinbook/mobile/src/state/persistence/thunks';
 import { pressKey } from '@rosinbook/shared/game';
-import { sampleGame } from '../../dev/api/sampleGame';
+import { foxesGame } from '../../dev/demo/foxesGame';
 import { LimitedStorage } from './limitedStorage';
 import { fakeSharing } from './sharing';
 import { testServices } from './testServices';
@@ -21,7 +21,7 @@ export const wait = (ms = 100) => jest.advanceTimersByTimeAsync(ms);
 /** The app's store, storage and live sharing with no screens: signed in and live, with one spectator. */
 export async function livePhone(seed?: number, records = {}) {
     const fake = fakeSharing(seed);
-    let services = { ...testServices({ game: [sampleGame({ id: GAME_ID })], ...records }), sharing: fake.sharing };
+    let services = { ...testServices({ game: [foxesGame()], ...records }), sharing: fake.sharing };
     let store, liveSharing;
 
     async function start() {

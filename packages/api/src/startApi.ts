@@ -42,7 +42,8 @@ export async function startApi(options: ApiOptions): Promise<RunningApi> {
     const limits = { ...DEFAULT_LIMITS, ...options.limits };
     const accounts = new Accounts(pool, options.verifyIdToken, options.sessionSecret);
     const broadcasts = new Broadcasts(pool, limits);
-    const rooms = new Rooms(broadcasts, new Crowds(pool), log);
+    const crowds = new Crowds(pool);
+    const rooms = new Rooms(broadcasts, crowds, log);
     const publicUrl = options.publicUrl ?? `http://${host}:${port}`;
     const context: Context = { pool, accounts, broadcasts, rooms, limits, publicUrl, trustedProxies, log };
 
@@ -62,6 +63,8 @@ export async function startApi(options: ApiOptions): Promise<RunningApi> {
         port,
         stop: async () => {
             await Promise.all(stops.map((stop) => stop()));
+            // With no database, the reports lapse by themselves.
+            await crowds.withdraw().catch(() => undefined);
             await pool.end();
         },
     };

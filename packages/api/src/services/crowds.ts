@@ -37,6 +37,11 @@ export class Crowds {
         );
     }
 
+    /** On stopping, so that people who move to another process are not counted twice. */
+    async withdraw(): Promise<void> {
+        await this.pool.query('DELETE FROM attendance WHERE process_id = $1', [this.processId]);
+    }
+
     /** For each broadcast that still exists: who is connected to the other processes, all cheers, and its revision. */
     async elsewhere(broadcastIds: string[]): Promise<(Tally & { revision: number })[]> {
         const { rows } = await this.pool.query<Tally & { revision: number }>(

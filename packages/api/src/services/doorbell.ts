@@ -1,8 +1,9 @@
-import { clearTimeout, setTimeout } from 'node:timers';
+import type { Cancel } from '@rosinbook/shared/protocol';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { connectionOptions } from './database';
 import { describeError } from './logs';
+import { after } from './timers';
 
 const RETRY_MS = 500;
 
@@ -15,7 +16,7 @@ interface DoorbellHandlers {
 /** Listens for changed broadcasts on a connection of its own, until the returned function is called. */
 export function listenForChanges(databaseUrl: string, log: Logger, { onRing, onListening }: DoorbellHandlers): () => Promise<void> {
     let current: pg.Client | undefined;
-    let retry: NodeJS.Timeout | undefined;
+    let cancelRetry: Cancel | undefined;
 
     function listen(): void {
         const client = new pg.Client(connectionOptions(databaseUrl));
@@ -26,7 +27,7 @@ export function listenForChanges(databaseUrl: string, log: Logger, { onRing, onL
             log.warn(describeError(error), 'Lost the database listener');
             current = undefined;
             void client.end();
-            retry = setTimeout(listen, RETRY_MS);
+            cancelRetry = after(RETRY_MS, listen);
         }
 
         client.on('error', lose);
@@ -45,7 +46,7 @@ export function listenForChanges(databaseUrl: string, log: Logger, { onRing, onL
     return async () => {
         const client = current;
         current = undefined;
-        clearTimeout(retry);
+        cancelRetry?.();
         await client?.end();
     };
 }

@@ -1,4 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
 import {
     closeCodeOf,
     RefusedError,
@@ -12,6 +11,7 @@ import type { RawData, WebSocket } from 'ws';
 import type { ZodType } from 'zod';
 import { SupersededError } from '../services/broadcasts';
 import { describeError } from '../services/logs';
+import { after } from '../services/timers';
 import { MinuteBudget } from './minuteBudget';
 
 export const TRY_AGAIN_LATER = 1013;
@@ -54,12 +54,14 @@ export class Peer {
 
     listen<Message extends { type?: string }>({ schema, messagesPerMinute, silenceMs, onMessage }: ListenOptions<Message>): void {
         const budget = new MinuteBudget(messagesPerMinute);
-        const silence = setTimeout(() => this.socket.terminate(), silenceMs);
-        this.onClose(() => clearTimeout(silence));
+        const drop = (): void => this.socket.terminate();
+        let cancelDrop = after(silenceMs, drop);
+        this.onClose(() => cancelDrop());
         this.socket.on('message', (data) => {
             if (!this.isOpen) return;
             if (!budget.spend()) return this.close(TRY_AGAIN_LATER);
-            silence.refresh();
+            cancelDrop();
+            cancelDrop = after(silenceMs, drop);
             const message = read(schema, data);
             if (!message) this.close(closeCodeOf('invalid'));
             else if (isPing(message)) this.send(PONG);

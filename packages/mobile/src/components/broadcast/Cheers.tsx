@@ -17,30 +17,37 @@ const ICONS: Record<Cheer, IconName> = {
 };
 const LINGER_MS = 4000;
 
+interface Tally {
+    cheer: Cheer;
+    count: number;
+}
+
 const useCheers = (gameId: string): CheerCounts | undefined =>
     useAppSelector((state) => state.broadcasts.activity[gameId]?.crowd?.cheers, shallowEqual);
 
-interface ChipsProps {
-    cheers: CheerCounts;
-    since?: CheerCounts;
-    style?: StyleProp<ViewStyle>;
-}
+const talliesOf = (cheers: CheerCounts = {}, since: CheerCounts = {}): Tally[] =>
+    CHEERS.map((cheer) => ({ cheer, count: (cheers[cheer] ?? 0) - (since[cheer] ?? 0) })).filter(({ count }) => count > 0);
 
-function CheerChips({ cheers, since, style }: ChipsProps): ReactElement | null {
+const totalOf = (tallies: Tally[]): number => tallies.reduce((sum, { count }) => sum + count, 0);
+
+function Chips({
+    tallies,
+    sign = '',
+    style,
+}: {
+    tallies: Tally[];
+    sign?: string;
+    style: StyleProp<ViewStyle>;
+}): ReactElement | null {
     const { t } = useTranslation();
-    const heard = CHEERS.map((cheer) => ({ cheer, count: (cheers[cheer] ?? 0) - (since?.[cheer] ?? 0) })).filter(
-        ({ count }) => count > 0
-    );
-    if (heard.length === 0) return null;
-    const label = t('broadcast.cheers', { count: heard.reduce((sum, { count }) => sum + count, 0) });
-
+    if (tallies.length === 0) return null;
     return (
-        <View accessible role="img" aria-label={label} style={[styles.chips, style]}>
-            {heard.map(({ cheer, count }) => (
+        <View accessible role="img" aria-label={t('broadcast.cheers', { count: totalOf(tallies) })} style={style}>
+            {tallies.map(({ cheer, count }) => (
                 <View key={cheer} style={styles.chip}>
                     <Icon name={ICONS[cheer]} size={15} color="accent" />
                     <AppText variant="small" color="onNavy" maxFontSizeMultiplier={1.15}>
-                        {since ? `+${count}` : count}
+                        {sign + count}
                     </AppText>
                 </View>
             ))}
@@ -50,33 +57,30 @@ function CheerChips({ cheers, since, style }: ChipsProps): ReactElement | null {
 
 function RecentCheers({ cheers }: { cheers: CheerCounts }): ReactElement {
     const [seen, setSeen] = useState(cheers);
+    const recent = talliesOf(cheers, seen).sort((one, other) => other.count - one.count);
+    const underTheLoudest = recent.slice(0, 1).map(({ cheer }) => ({ cheer, count: totalOf(recent) }));
+
     useEffect(() => {
         const timer = setTimeout(() => setSeen(cheers), LINGER_MS);
         return () => clearTimeout(timer);
     }, [cheers]);
-    return <CheerChips cheers={cheers} since={seen} style={styles.overField} />;
+
+    return <Chips tallies={underTheLoudest} sign="+" style={styles.foulGround} />;
 }
 
-/** Cheers as they come, along the top of the field. Taps pass through. */
+/** Cheers as they come, as one chip in a corner of the field where no runner stands. Taps pass through. */
 export const Cheers = memo(function Cheers({ gameId }: { gameId: string }): ReactElement | null {
     const cheers = useCheers(gameId);
     return cheers ? <RecentCheers cheers={cheers} /> : null;
 });
 
 export function CheerTotals({ gameId }: { gameId: string }): ReactElement {
-    return <CheerChips cheers={useCheers(gameId) ?? {}} />;
+    return <Chips tallies={talliesOf(useCheers(gameId))} style={styles.row} />;
 }
 
 const styles = StyleSheet.create({
-    chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.xs },
-    overField: {
-        position: 'absolute',
-        top: space.xs,
-        left: space.xs,
-        right: space.xs,
-        justifyContent: 'flex-start',
-        pointerEvents: 'none',
-    },
+    row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.xs },
+    foulGround: { position: 'absolute', bottom: space.xs, left: space.xs, pointerEvents: 'none' },
     chip: {
         flexDirection: 'row',
         alignItems: 'center',

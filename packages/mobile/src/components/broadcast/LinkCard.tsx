@@ -5,17 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { Share, StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useSnackbar } from '../../hooks/useMessages';
+import { useWideLayout } from '../../hooks/useWideLayout';
 import { AppText, Badge, Button, Card } from '../common';
 import { CheerTotals } from './Cheers';
 import { useSharingStatus } from './useSharingStatus';
 
-const LARGEST_CODE = 232;
+const LARGEST_CODE = 320;
 
 export function LinkCard({ gameId, link, title }: { gameId: string; link: string; title: string }): ReactElement {
     const { t } = useTranslation();
     const showSnack = useSnackbar();
     const { icon, tone, sentence } = useSharingStatus(gameId);
-    const size = Math.min(LARGEST_CODE, Math.round(useWindowDimensions().width * 0.54));
+    const shareOfWindow = useWideLayout() ? 0.33 : 0.54;
+    const size = Math.min(LARGEST_CODE, Math.round(useWindowDimensions().width * shareOfWindow));
 
     async function copy(): Promise<void> {
         const copied = await setStringAsync(link).catch(() => false);

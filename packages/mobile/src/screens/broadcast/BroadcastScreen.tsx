@@ -1,8 +1,9 @@
 import { DEFAULT_CHOICES, type BroadcastChoices } from '@rosinbook/shared/broadcast';
 import type { Game } from '@rosinbook/shared/game';
 import { RETENTION_DAYS, type YouTubeProblem } from '@rosinbook/shared/protocol';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { ChoicesCard } from '../../components/broadcast/ChoicesCard';
 import { IntroCard } from '../../components/broadcast/IntroCard';
 import { LinkCard } from '../../components/broadcast/LinkCard';
@@ -29,6 +30,12 @@ function Broadcast({ game }: { game: Game }): ReactElement {
         record ? { names: record.names, youtubeId: record.youtubeId } : DEFAULT_CHOICES
     );
     const [linkProblem, setLinkProblem] = useState<YouTubeProblem>();
+    const body = useRef<ScrollView>(null);
+
+    // The error appears under the field, where the keyboard or the footer would hide it.
+    useEffect(() => {
+        if (linkProblem) body.current?.scrollToEnd();
+    }, [linkProblem]);
 
     function choose(change: Partial<BroadcastChoices>): void {
         setDraft({ ...draft, ...change });
@@ -73,7 +80,7 @@ function Broadcast({ game }: { game: Game }): ReactElement {
                 <Loading />
             ) : (
                 <>
-                    <ScrollBody>
+                    <ScrollBody ref={body}>
                         <Columns left={invitation} right={choices} />
                     </ScrollBody>
                     <SharingFooter game={game} choices={linkProblem ? undefined : draft} />

@@ -11,7 +11,7 @@ export const broadcast = {
         'Anyone with the link can watch. Photos, ratings and notes stay on this phone. The page is deleted {{days}} days after the last play.',
     signIn: {
         button: 'Sign in with Google',
-        why: 'Signing in makes sure that only you can change this game’s page.',
+        why: 'You sign in so that only you can change the page.',
         again: 'Sign in to keep sharing. Your plays are safe on this phone and will be sent in order.',
         backToApp: 'Return to Rosinbook',
     },
@@ -20,7 +20,7 @@ export const broadcast = {
         short: 'Shortened',
         full: 'Full',
         numbers: 'Numbers',
-        example: 'Spectators see “{{example}}”.',
+        example: 'Spectators see: {{example}}',
     },
     youtube: {
         label: 'YouTube link (optional)',

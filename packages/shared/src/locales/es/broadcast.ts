@@ -14,7 +14,7 @@ export const broadcast: Translation<typeof english> = {
         'Cualquiera con el enlace puede verlo. Las fotos, valoraciones y notas se quedan en este teléfono. La página se borra {{days}} días después de la última jugada.',
     signIn: {
         button: 'Iniciar sesión con Google',
-        why: 'Al iniciar sesión, solo tú puedes cambiar la página de este juego.',
+        why: 'Inicias sesión para que solo tú puedas cambiar la página.',
         again: 'Inicia sesión para seguir compartiendo. Tus jugadas están guardadas en este teléfono y se enviarán en orden.',
         backToApp: 'Volver a Rosinbook',
     },
@@ -23,7 +23,7 @@ export const broadcast: Translation<typeof english> = {
         short: 'Abreviados',
         full: 'Completos',
         numbers: 'Números',
-        example: 'El público ve «{{example}}».',
+        example: 'El público ve: {{example}}',
     },
     youtube: {
         label: 'Enlace de YouTube (opcional)',

@@ -14,7 +14,7 @@ export const broadcast: Translation<typeof english> = {
         'リンクを知っている人は誰でも見られます。写真・評価・メモはこの端末から出ません。ページは最後のプレーから{{days}}日後に削除されます。',
     signIn: {
         button: 'Google でログイン',
-        why: 'ログインすると、この試合のページを変更できるのはあなただけになります。',
+        why: 'ログインすると、ページを変更できるのはあなただけになります。',
         again: '共有を続けるにはログインしてください。プレーはこの端末に保存されており、順番に送信されます。',
         backToApp: 'Rosinbook に戻る',
     },
@@ -23,7 +23,7 @@ export const broadcast: Translation<typeof english> = {
         short: '一部のみ',
         full: 'フルネーム',
         numbers: '背番号のみ',
-        example: '観戦ページには「{{example}}」と表示されます。',
+        example: '観戦ページでの表示：{{example}}',
     },
     youtube: {
         label: 'YouTube のリンク（任意）',

@@ -23,7 +23,7 @@ export const broadcast: Translation<typeof english> = {
         short: '일부만',
         full: '전체',
         numbers: '등번호만',
-        example: '관중에게 보이는 이름: “{{example}}”',
+        example: '관중에게 보이는 이름: {{example}}',
     },
     youtube: {
         label: 'YouTube 링크(선택)',

@@ -22,7 +22,7 @@ export const broadcast: Translation<typeof english> = {
         short: '部分隱藏',
         full: '全名',
         numbers: '僅背號',
-        example: '觀眾會看到「{{example}}」。',
+        example: '觀眾會看到：{{example}}',
     },
     youtube: {
         label: 'YouTube 連結（選填）',

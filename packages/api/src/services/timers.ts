@@ -1,0 +1,3 @@
+import { timersOf } from '@rosinbook/shared/protocol';
+
+export const { after } = timersOf(globalThis);
