@@ -1,5 +1,6 @@
 import { followBroadcast, NOTHING_WATCHED, timersOf } from '@rosinbook/shared/protocol';
-import { seededRandom } from '../../dev/demo/seededRandom';
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { mersenne } from 'pure-rand/generator/mersenne';
 import { FakeApi } from '../../dev/standIns/fakeApi';
 import { FakeNetwork } from '../../dev/standIns/fakeNetwork';
 import { createFixedSignIn } from '../../dev/standIns/fixedSignIn';
@@ -16,7 +17,8 @@ function memorySecrets() {
 
 /** Live sharing over the API in memory, and a way to watch it. */
 export function fakeSharing(seed = 1) {
-    const timers = { ...timersOf(globalThis), random: seededRandom(seed) };
+    const generator = mersenne(seed);
+    const timers = { ...timersOf(globalThis), random: () => uniformFloat64(generator) };
     const network = new FakeNetwork(timers);
     const api = new FakeApi(network);
 

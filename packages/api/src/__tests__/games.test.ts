@@ -17,7 +17,7 @@ test('publishing is safe to retry, and another coach’s game of the same id has
         [mine, mine, theirs].map((token) => clientOf(api).publish(token, { gameId: 'game', details }))
     );
 
-    assert.match(first.link, /^https:\/\/live\.example\.test\/watch\/[\w-]{22}$/);
+    assert.match(first.link, /^https:\/\/live\.example\.test\/watch\/[A-Za-z0-9]{22}$/);
     assert.equal(first.qrPayload, first.link);
     assert.deepEqual(second, first);
     assert.notEqual(other.link, first.link);

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import type { JournalEntry } from '@rosinbook/shared/game';
 import {
     RefusedError,
@@ -36,6 +36,10 @@ const HELD = 'turn, seq, status, journal_mark AS "journalMark", details_mark AS 
 const OWN = 'id = $1 AND owner_id = $2';
 const OWN_TURN = `${OWN} AND turn = $3`;
 
+const ID_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
+
+const newBroadcastId = (): string => Array.from({ length: 22 }, () => ID_ALPHABET[randomInt(ID_ALPHABET.length)]).join('');
+
 const valuesOf = ({ broadcastId, userId, turn }: Writer): unknown[] => [broadcastId, userId, turn];
 
 /** Every write names the owner in its own statement, so no caller can forget to check. */
@@ -58,7 +62,7 @@ export class Broadcasts {
             if (existing) return existing.id;
             if (rows.length >= this.limits.broadcastsPerUser) throw new RefusedError('overLimit');
 
-            const id = randomBytes(16).toString('base64url');
+            const id = newBroadcastId();
             const values = [id, userId, gameId, JSON.stringify(details)];
             await client.query('INSERT INTO broadcasts (id, owner_id, game_id, details) VALUES ($1, $2, $3, $4)', values);
             return id;

@@ -5,8 +5,8 @@ export const SPECTATOR_SOCKET_PATH = '/ws/watch';
 /** Names the protocol's version. A browser, which cannot set headers, offers its session token after it. */
 export const SUBPROTOCOL = 'rosinbook.v1';
 
-/** 128 random bits in base64url. */
-export const BROADCAST_ID = /^[\w-]{22}$/;
+/** 131 random bits. Letters and digits only: messaging apps cut a link at a final dash, and read underscores as italics. */
+export const BROADCAST_ID = /^[A-Za-z0-9]{22}$/;
 
 export const socketUrl = (apiUrl: string, path: string): string => apiUrl.replace(/^http/, 'ws') + path;
 

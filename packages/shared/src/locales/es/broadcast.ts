@@ -28,8 +28,8 @@ export const broadcast: Translation<typeof english> = {
     youtube: {
         label: 'Enlace de YouTube (opcional)',
         added: 'El público ve este video en la pestaña YouTube.',
-        notAVideo: 'No es el enlace de un video o directo de YouTube.',
-        channel: 'Es el enlace de un canal. Abre el directo en YouTube, toca Compartir y pega ese enlace.',
+        notAVideo: 'No es el enlace de un video o una transmisión de YouTube.',
+        channel: 'Es el enlace de un canal. Abre la transmisión en YouTube, toca Compartir y pega ese enlace.',
     },
     link: {
         qrCode: 'Código QR del enlace del juego',
