@@ -51,7 +51,8 @@ function setUpGame(id: string, index: number, date: WallClock): Game {
 
 function noteOn({ batting, pitching, errors }: PlayerGame): string | undefined {
     if (batting?.hr) return 'Stayed back and drove the ball.';
-    if (batting && batting.h >= 3) return 'Short swing, used the whole field.';
+    if (batting && batting.h >= 2) return 'Short swing, used the whole field.';
+    if (batting?.sb) return 'Read the pitcher and got a great jump.';
     if (pitching && pitching.so >= 5) return 'Ahead in the count all day.';
     return errors > 1 ? 'Rushed the throws. Work on setting the feet.' : undefined;
 }
@@ -68,7 +69,7 @@ function rateEveryone(game: Game): Game {
 export function demoSeason(options: Options = {}): Pick<RecordSet, 'team' | 'player' | 'lineup' | 'game' | 'event' | 'tactic'> {
     const { games = GAMES_A_SEASON, today = toDay(new Date()), inProgress } = options;
     const game = pastGameDates(games, today).map((date, index) =>
-        rateEveryone(simulateGame(setUpGame(`game-${index + 1}`, index + 1, date), { seed: index + 1, edge: 1.2 }))
+        rateEveryone(simulateGame(setUpGame(`game-${index + 1}`, index + 1, date), { seed: index + 1 }))
     );
     if (inProgress) {
         const live = setUpGame('game-live', 0, `${today}T10:00`);

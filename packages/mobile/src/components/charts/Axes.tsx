@@ -4,19 +4,22 @@ import { fonts } from '../../styles/fonts';
 import { usePalette } from '../../styles/theme';
 import { bandCenter, CHART_HEIGHT, PLOT, type PlotProps, type ValueScale } from './chart';
 
-const LETTER_WIDTH = 6;
-const TICK_GAP = 12;
+const LETTER_WIDTH = 7;
+const TICK_GAP = 8;
 
 export function ChartText(props: TextProps): ReactElement {
     return <Text fontFamily={fonts.regular} fontSize={12} fill={usePalette().muted} textAnchor="middle" {...props} />;
 }
 
-/** Grid lines at the `ticks`, and as many labels along the bottom as fit, the last point's always. */
+/** Grid lines at the `ticks`, and as many labels along the bottom as fit, none twice running. */
 export function Axes({ data, width, x, y, ticks }: PlotProps & { y: ValueScale; ticks: number[] }): ReactElement {
     const palette = usePalette();
     const last = x.domain().length - 1;
     const labelWidth = LETTER_WIDTH * Math.max(...[0, last >> 1, last].map((index) => data.tickAt(index).length));
     const every = Math.ceil((labelWidth + TICK_GAP) / x.step());
+    const labelled = x
+        .domain()
+        .filter((index) => (last - index) % every === 0 && (index < every || data.tickAt(index) !== data.tickAt(index - every)));
     return (
         <>
             {ticks.map((tick) => (
@@ -27,14 +30,11 @@ export function Axes({ data, width, x, y, ticks }: PlotProps & { y: ValueScale; 
                     </ChartText>
                 </Fragment>
             ))}
-            {x
-                .domain()
-                .filter((index) => (last - index) % every === 0)
-                .map((index) => (
-                    <ChartText key={index} x={Math.min(bandCenter(x, index), width - labelWidth / 2)} y={CHART_HEIGHT - 5}>
-                        {data.tickAt(index)}
-                    </ChartText>
-                ))}
+            {labelled.map((index) => (
+                <ChartText key={index} x={Math.min(bandCenter(x, index), width - labelWidth / 2)} y={CHART_HEIGHT - 5}>
+                    {data.tickAt(index)}
+                </ChartText>
+            ))}
         </>
     );
 }

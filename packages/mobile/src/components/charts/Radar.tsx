@@ -51,14 +51,7 @@ export function Radar({ player, teammate, color }: { player: Player; teammate?: 
                     return <Circle key={key} cx={x} cy={y} r={3} fill={color} />;
                 })}
                 {teammate && (
-                    <Path
-                        d={outlineOf(teammate)}
-                        fill={palette.amber}
-                        fillOpacity={0.16}
-                        stroke={palette.amber}
-                        strokeWidth={2.5}
-                        strokeDasharray={DASHES}
-                    />
+                    <Path d={outlineOf(teammate)} fill="none" stroke={palette.amber} strokeWidth={2.5} strokeDasharray={DASHES} />
                 )}
             </Svg>
             {RATING_KEYS.map((key, index) => {

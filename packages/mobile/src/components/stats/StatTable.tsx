@@ -43,7 +43,10 @@ export function StatTable<Line>({ label, nameHead, columns, rows, total, sortabl
     const layout: TableLayout<Line> = {
         columns: columns.map((column) => {
             const longest = widthOfLongest([column.head(t), ...lines.map(column.text)]) * scale;
-            return { ...column, width: sortable ? Math.max(TOUCH_TARGET, longest + space.lg) : longest + space.sm };
+            return {
+                ...column,
+                width: sortable ? Math.max(TOUCH_TARGET, longest + space.lg) : Math.max(space.xl, longest + space.sm),
+            };
         }),
         nameWidth: Math.max(NAME_WIDTH.min, Math.min(names, NAME_WIDTH.max, window.width * NAME_WIDTH.shareOfWindow)),
         pin,
@@ -82,7 +85,7 @@ export function StatTable<Line>({ label, nameHead, columns, rows, total, sortabl
                             <IconButton
                                 icon={atEnd ? 'page-first' : 'chevron-right'}
                                 label={t(atEnd ? 'stats.firstColumns' : 'stats.moreColumns')}
-                                onPress={() => turnPage(layout.nameWidth)}
+                                onPress={() => turnPage(layout.nameWidth, layout.columns)}
                             />
                         )}
                     </View>

@@ -19,15 +19,14 @@ interface SidewaysScroll {
     scrollProps: ScrollViewProps & { ref: Ref<ScrollView> };
     overflows: boolean;
     atEnd: boolean;
-    /** Moves on by what fits beside the pinned cells or, from the end, back to the start. */
-    turnPage: (pinnedWidth: number) => void;
+    /** Moves on to the first column that is cut off or, from the end, back to the start. */
+    turnPage: (pinnedWidth: number, columns: readonly { width: number }[]) => void;
 }
 
 const ON_WEB = Platform.OS === 'web';
 // React Native's types leave out the browser's `sticky`.
 const STICKY = { position: 'sticky' as ViewStyle['position'], left: 0 };
 const SLACK = 2;
-const PAGE_OVERLAP = 40;
 
 interface Tracker extends Pick<SidewaysScroll, 'pin'>, Pick<ScrollViewProps, 'onScroll'> {
     offset: () => number;
@@ -67,7 +66,13 @@ export function useSidewaysScroll(): SidewaysScroll {
         },
         overflows: contentWidth > width + SLACK,
         atEnd,
-        turnPage: (pinnedWidth) =>
-            view.current?.scrollTo({ x: atEnd ? 0 : offset() + width - pinnedWidth - PAGE_OVERLAP, animated }),
+        turnPage(pinnedWidth, columns) {
+            let passed = 0;
+            for (const column of columns) {
+                if (passed > offset() + SLACK && pinnedWidth + passed + column.width > offset() + width) break;
+                passed += column.width;
+            }
+            view.current?.scrollTo({ x: atEnd ? 0 : passed, animated });
+        },
     };
 }
