@@ -22,6 +22,7 @@ import { haptics } from '../../services/haptics';
 import { useAppDispatch } from '../../state/hooks';
 import { changeBoard } from '../../state/tactics/thunks';
 import { AppText } from '../common';
+import { claimTouches } from './claimTouches';
 import { SketchMarks } from './SketchMarks';
 import { FieldOverlay } from './StrokeLayer';
 import { TacticPicture } from './TacticPicture';
@@ -69,6 +70,7 @@ export function DrawingSurface({ tactic, tool, color, width, height }: Props): R
                     accessible
                     role="img"
                     aria-label={t('tactics.board', { count: strokes.length })}
+                    ref={claimTouches}
                     testID="board"
                     collapsable={false}
                 >
