@@ -1,0 +1,58 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { renderApp } from './support/renderApp';
+
+const press = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
+const layOut = (view, width, height) => act(async () => fireEvent(view, 'layout', { nativeEvent: { layout: { width, height } } }));
+
+function swipe(from, to, state) {
+    const events = [
+        { state: State.BEGAN, ...from },
+        { state: State.ACTIVE, ...from },
+        { state: State.ACTIVE, ...to },
+        { state, ...to },
+    ];
+    return act(async () => fireGestureHandler(getByGestureTestId('sketch'), events));
+}
+
+test('a drag draws an arrow that can be saved, and one that the system interrupts draws nothing', async () => {
+    const { store } = await renderApp('/tactics');
+    await layOut(screen.getByTestId('board-stage'), 424, 700);
+    await swipe({ x: 40, y: 300 }, { x: 360, y: 300 }, State.CANCELLED);
+    await swipe({ x: 40, y: 108 }, { x: 360, y: 216 }, State.END);
+
+    press('button', 'Save');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Wheel');
+    press('button', 'Save');
+    expect(await screen.findByRole('button', { name: 'Wheel, switch play' })).toBeOnTheScreen();
+    expect(Object.values(store.getState().tactics.records)).toMatchObject([
+        {
+            name: 'Wheel',
+            teamId: 'foxes',
+            strokes: [
+                {
+                    kind: 'arrow',
+                    points: [
+                        { x: 0.1, y: 0.25 },
+                        { x: 0.9, y: 0.5 },
+                    ],
+                },
+            ],
+        },
+    ]);
+});
+
+test('a pattern and a typed colour are saved to the team', async () => {
+    const { store } = await renderApp('/uniform');
+    press('radio', 'Pattern and colors');
+    await layOut(screen.getByLabelText('Pattern'), 360, 100);
+    press('radio', 'Pinstripe');
+    press('button', 'Custom color');
+    fireEvent.changeText(await screen.findByLabelText('Hex code'), '＃０ａ７');
+    press('button', 'Done');
+    fireEvent.press(await screen.findByRole('button', { name: 'Save to team' }));
+
+    expect(await screen.findByText('Uniform saved')).toBeOnTheScreen();
+    expect(store.getState().teams.records.foxes.uniform).toMatchObject({ pattern: 'pinstripe', primary: '#00AA77' });
+});
