@@ -96,4 +96,7 @@ test('a draft survives a restart, and lineups are saved, copied, switched and de
     await expect(radio(page, 'Shift Right')).toBeChecked();
     await page.getByRole('button', { name: 'Undo', disabled: false }).tap();
     await expect(button(page, 'Switch lineup: Sunday')).toBeVisible();
+
+    await button(page, 'Start game').tap();
+    await expect(radio(page, 'Sunday')).toBeChecked();
 });

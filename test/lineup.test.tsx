@@ -1,11 +1,20 @@
 import { selectOpenLineup } from '@rosinbook/mobile/src/state/lineups/selectors';
 import { playerDeleted } from '@rosinbook/mobile/src/state/players/playersSlice';
+import { END_GAME, recordEvent } from '@rosinbook/shared/game';
+import { presetLimits } from '@rosinbook/shared/pitching';
+import { toDay } from '@rosinbook/shared/time';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 import { demoSeason } from '../dev/demo/demoSeason';
+import { FOXES } from '../dev/demo/foxes';
+import { foxesGame } from '../dev/demo/foxesGame';
 import { renderApp } from './support/renderApp';
 import { testServices } from './support/testServices';
 
 const press = (name, role = 'button') => fireEvent.press(screen.getByRole(role, { name }));
+
+// The presets' window is a tablet's, which has no tabs.
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 
 test('a screen reader fills the field, substitutes and moves a batter', async () => {
     const { store } = await renderApp('/');
@@ -32,6 +41,23 @@ test('Undo never brings a deleted player back onto the field', async () => {
     expect(selectOpenLineup(store.getState(), 'foxes').slots.SS).toBe('novak');
     press('Undo');
     expect(selectOpenLineup(store.getState(), 'foxes').slots.SS).toBeUndefined();
+});
+
+test('Auto passes over a resting pitcher and says why', async () => {
+    const game = recordEvent(
+        {
+            ...foxesGame({ homeAway: 'home', keys: Array(70).fill('foul') }),
+            date: `${toDay(new Date(Date.now() - 2 * 86_400_000))}T10:00`,
+        },
+        END_GAME
+    );
+    const { store } = await renderApp(
+        '/',
+        testServices({ team: [{ ...FOXES, pitchLimits: presetLimits('11-12') }], game: [game] })
+    );
+    press('Auto');
+    expect(selectOpenLineup(store.getState(), 'foxes').slots.P).toBe('lin');
+    expect(await screen.findByText(/^Auto kept Tanaka off the mound. Resting until/)).toBeOnTheScreen();
 });
 
 test('once there are games the order shows averages, and the export offers three shapes', async () => {

@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { makeStyles } from '../../styles/theme';
-import { AppText, PlayerToken, Touchable } from '../common';
+import { AppText, Icon, PlayerToken, Touchable } from '../common';
 import type { DragSession } from './drag/useDragSession';
 import { usePlayerDrag } from './drag/usePlayerDrag';
 import { BENCH_CARD_HEIGHT } from './editorLayout';
-import { TokenBadge } from './TokenBadge';
 
 const TOKEN_SIZE = 32;
 const TOKEN_CENTER = { tokenX: space.sm + TOKEN_SIZE / 2, tokenY: BENCH_CARD_HEIGHT / 2 };
@@ -45,14 +44,14 @@ export const BenchCard = memo(function BenchCard(props: Props): ReactElement {
                 >
                     <View style={absent && styles.faded}>
                         <PlayerToken label={player.number} photo={player.photo} uniform={uniform} size={TOKEN_SIZE} />
-                        {restNote !== undefined && <TokenBadge kind="resting" tokenSize={TOKEN_SIZE} />}
                     </View>
                     <View style={styles.texts}>
                         <AppText variant="label" color={absent ? 'muted' : 'text'} numberOfLines={1} maxFontSizeMultiplier={1.2}>
                             {name}
                         </AppText>
-                        {detail ? (
+                        {detail || restNote ? (
                             <AppText variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                                {restNote !== undefined && <Icon name="sleep" size={14} color="out" />}
                                 {detail}
                             </AppText>
                         ) : null}

@@ -6,7 +6,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMeasuredSize, type Size } from '../../hooks/useMeasuredSize';
-import { AppText, Segmented } from '../common';
+import { Segmented } from '../common';
 import { Bench } from './Bench';
 import { BenchSheet } from './BenchSheet';
 import { shownPositions, type Defense, type DefenseActions } from './defense';
@@ -14,7 +14,8 @@ import { Diamond } from './Diamond';
 import { CarriedToken } from './drag/CarriedToken';
 import { useDragSession } from './drag/useDragSession';
 import { useScrollLock } from './drag/useScrollLock';
-import { editorLayout, HINT_HEIGHT, RAIL_WIDTH } from './editorLayout';
+import { editorLayout, RAIL_WIDTH } from './editorLayout';
+import { FieldHint } from './FieldHint';
 import { PositionSheet } from './PositionSheet';
 
 interface Props extends DefenseActions {
@@ -47,7 +48,6 @@ function SizedEditor({ defense, rail, room, ...actions }: Props & { room: Size }
     const { editorRef } = session;
     useScrollLock(editorRef, session.zones);
     const lifted = defense.players.find(({ id }) => id === liftedId);
-    const untouched = formation === 'standard' && Object.keys(defense.slots).length === 0;
 
     return (
         <View ref={editorRef} collapsable={false} style={styles.fill}>
@@ -73,11 +73,7 @@ function SizedEditor({ defense, rail, room, ...actions }: Props & { room: Size }
                     />
                     {rail && <View style={styles.rail}>{rail}</View>}
                 </View>
-                <View aria-live="polite" style={styles.hint}>
-                    <AppText variant="caption" color="muted" align="center">
-                        {t(untouched ? 'lineup.field.start' : `lineup.formationHint.${formation}`)}
-                    </AppText>
-                </View>
+                <FieldHint defense={defense} />
             </ScrollView>
             <Bench defense={defense} layout={layout} session={session} lifted={lifted} onPress={setOpenPlayer} />
             {lifted && <CarriedToken player={lifted} uniform={defense.uniform} size={layout.tokenSize} session={session} />}
@@ -113,5 +109,4 @@ const styles = StyleSheet.create({
     formations: { marginBottom: space.sm },
     fieldRow: { flexDirection: 'row' },
     rail: { width: RAIL_WIDTH, paddingLeft: space.xs },
-    hint: { minHeight: HINT_HEIGHT, justifyContent: 'center' },
 });

@@ -5,19 +5,24 @@ import { haptics } from '../../services/haptics';
 import { useOpenLineup } from '../../state/lineups/useOpenLineup';
 import { useDefense } from './useDefense';
 
-/** Fills the open lineup, and warns if the players run out. */
+/** Fills the open lineup, and says so if the players run out or the best pitcher has to rest. */
 export function useAutoLineup(): () => void {
     const { t } = useTranslation();
     const showSnack = useSnackbar();
     const { lineup, edit } = useOpenLineup();
-    const { players, restNotes = {} } = useDefense(lineup);
+    const { players, names, restNotes = {} } = useDefense(lineup);
 
     return () => {
         const filled = autoLineup(lineup, players, Object.keys(restNotes));
         const open = openPositions(filled);
         edit(() => filled);
-        if (open.length === 0) return haptics.succeed();
-        haptics.warn();
-        showSnack({ message: t('lineup.autoShort', { positions: open.join(', ') }) });
+        haptics.confirm();
+
+        const firstChoice = autoLineup(lineup, players).slots.P;
+        if (open.length > 0) {
+            showSnack({ message: t('lineup.autoShort', { positions: open.join(', ') }) });
+        } else if (firstChoice && firstChoice !== filled.slots.P && restNotes[firstChoice]) {
+            showSnack({ message: t('lineup.autoRested', { name: names[firstChoice], note: restNotes[firstChoice] }) });
+        }
     };
 }

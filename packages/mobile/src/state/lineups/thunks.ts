@@ -20,7 +20,9 @@ function touched(state: RootState, lineup: Lineup): Lineup {
 export const openLineup =
     (lineup: Lineup): AppThunk =>
     (dispatch, getState) => {
-        dispatch(lineupSaved(touched(getState(), lineup)));
+        const state = getState();
+        // Undoing a deletion can come after the team itself has gone.
+        if (state.teams.records[lineup.teamId]) dispatch(lineupSaved(touched(state, lineup)));
     };
 
 /** One undoable change to the open lineup. A team that has none starts from `blank`. */

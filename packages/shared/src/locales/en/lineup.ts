@@ -19,6 +19,7 @@ export const lineup = {
         vacant: '{{position}}: choose a player',
         openCount_one: '{{count}} open',
         openCount_other: '{{count}} open',
+        restingPitcher: '{{name}}: {{note}}',
     },
     marks: {
         locked: 'Locked',
@@ -100,4 +101,5 @@ export const lineup = {
         copyFailed: 'The lineup could not be copied. Try again.',
     },
     defense: 'Defense',
+    autoRested: 'Auto kept {{name}} off the mound. {{note}}',
 };

@@ -22,6 +22,7 @@ export const lineup: Translation<typeof english> = {
         vacant: '{{position}}: elige un jugador',
         openCount_one: '{{count}} libre',
         openCount_other: '{{count}} libres',
+        restingPitcher: '{{name}}: {{note}}',
     },
     marks: {
         locked: 'Fijado',
@@ -103,4 +104,5 @@ export const lineup: Translation<typeof english> = {
         copyFailed: 'No se pudo copiar la alineación. Inténtalo de nuevo.',
     },
     defense: 'Defensa',
+    autoRested: 'Auto no puso a lanzar a {{name}}. {{note}}',
 };

@@ -21,6 +21,7 @@ export const lineup: Translation<typeof english> = {
         holder: '{{position}}：{{name}}',
         vacant: '{{position}}：選手を選ぶ',
         openCount_other: '空き {{count}}',
+        restingPitcher: '{{name}}：{{note}}',
     },
     marks: {
         locked: '固定中',
@@ -101,4 +102,5 @@ export const lineup: Translation<typeof english> = {
         copyFailed: 'コピーできませんでした。もう一度お試しください。',
     },
     defense: '守備',
+    autoRested: '{{name}}は投手から外しました。{{note}}',
 };

@@ -21,6 +21,7 @@ export const lineup: Translation<typeof english> = {
         holder: '{{position}}: {{name}}',
         vacant: '{{position}}: 선수 선택',
         openCount_other: '빈자리 {{count}}',
+        restingPitcher: '{{name}}: {{note}}',
     },
     marks: {
         locked: '고정됨',
@@ -101,4 +102,5 @@ export const lineup: Translation<typeof english> = {
         copyFailed: '라인업을 복사하지 못했습니다. 다시 시도하세요.',
     },
     defense: '수비',
+    autoRested: '{{name}} 선수는 투수에서 제외했습니다. {{note}}',
 };

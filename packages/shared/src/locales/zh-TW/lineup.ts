@@ -21,6 +21,7 @@ export const lineup: Translation<typeof english> = {
         holder: '{{position}}：{{name}}',
         vacant: '{{position}}：選擇球員',
         openCount_other: '缺 {{count}} 人',
+        restingPitcher: '{{name}}：{{note}}',
     },
     marks: {
         locked: '已鎖定',
@@ -101,4 +102,5 @@ export const lineup: Translation<typeof english> = {
         copyFailed: '無法複製陣容，請再試一次。',
     },
     defense: '守備',
+    autoRested: '未安排 {{name}} 投球。{{note}}',
 };
