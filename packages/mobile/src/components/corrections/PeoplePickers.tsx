@@ -6,8 +6,8 @@ import {
     foldGame,
     missedPitchingChange,
     newOpponent,
-    presentPlayers,
-    spotOf,
+    playerOf,
+    substitutesOf,
     type Game,
     type LogRow,
 } from '@rosinbook/shared/game';
@@ -32,18 +32,19 @@ export function BatterPicker({ game, row, batterId }: Props & { batterId: string
     const { before } = row.step;
     const team = before[before.batting];
     // Nothing is known of the opponent's bench, and their pitchers are no pinch hitters.
-    const players = presentPlayers(team).filter(({ id }) => before.batting === 'us' || spotOf(team, id));
+    const bench = before.batting === 'us' ? substitutesOf(team) : [];
+    const batters = team.order.filter(({ vacated }) => !vacated);
 
     return (
         <PickerRow
             label={t('corrections.batter')}
             shown={numbered(batterId)}
             value={batterId}
-            options={players.map(({ id }) => ({
-                value: id,
-                label: spotOf(team, id) ? numbered(id) : t('corrections.pinchHitter', { name: numbered(id) }),
-            }))}
-            onChange={(id) => record(correctBatter(game, row, players.find((player) => player.id === id) ?? { id }))}
+            options={[
+                ...batters.map(({ playerId }) => ({ value: playerId, label: numbered(playerId) })),
+                ...bench.map(({ id }) => ({ value: id, label: t('corrections.pinchHitter', { name: numbered(id) }) })),
+            ]}
+            onChange={(id) => record(correctBatter(game, row, playerOf(before, id) ?? { id }))}
         />
     );
 }
@@ -63,7 +64,7 @@ export function PitcherPicker({ game, row }: Props): ReactElement {
         const onMound = currentPitcher(before);
         if (scope === 'thisPlayOnly' || id === onMound) return record(correctPitcher(row, id));
         if (pitcherId !== onMound) record(correctPitcher(row, onMound));
-        record(missedPitchingChange(game, row, players.find((player) => player.id === id) ?? { id }));
+        record(missedPitchingChange(game, row, playerOf(now, id) ?? { id }));
     };
 
     return (

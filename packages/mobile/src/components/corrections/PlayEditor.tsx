@@ -13,16 +13,16 @@ import {
     type LogRow,
 } from '@rosinbook/shared/game';
 import { space } from '@rosinbook/shared/theme';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSnackbar } from '../../hooks/useMessages';
 import { recordInGame } from '../../state/games/thunks';
 import { useAppDispatch } from '../../state/hooks';
-import { Button, Card, Sheet } from '../common';
+import { Button, Card, SectionLabel, type SheetProps } from '../common';
 import { PlayChoices } from '../live/PlayChoices';
 import { EarlierPitches } from './EarlierPitches';
-import { InsertSheet, type Gap } from './InsertSheet';
+import { MissedPlay, type Gap } from './MissedPlay';
 import { BatterPicker, PitcherPicker } from './PeoplePickers';
 import { PlayRow, rowText } from './PlayRow';
 import { ResultChips } from './ResultChips';
@@ -32,20 +32,23 @@ import { useRecord } from './useRecord';
 interface Props {
     game: Game;
     row: LogRow;
+    /** A sheet, or a pane beside the log. */
+    Frame: ComponentType<SheetProps>;
     /** Moves on to a play that was just inserted. */
     onOpen: (stepId: number) => void;
+    onAccepted: () => void;
     onClose: () => void;
 }
 
 /** Each tap corrects the game at once, as on the scoring screen, and the play on top shows the result. */
-export function PlayEditor({ game, row, onOpen, onClose }: Props): ReactElement {
+export function PlayEditor({ game, row, Frame, onOpen, onAccepted, onClose }: Props): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const showSnack = useSnackbar();
     const { nameOf, numbered } = useNames(game);
     const record = useRecord(game);
     const [gap, setGap] = useState<Gap>();
-    if (gap) return <InsertSheet game={game} gap={gap} onAdded={onOpen} onClose={() => setGap(undefined)} />;
+    if (gap) return <MissedPlay game={game} gap={gap} Frame={Frame} onAdded={onOpen} onClose={() => setGap(undefined)} />;
 
     const { step } = row;
     const result = step.play?.type === 'RUNNERS' ? undefined : step.play?.type;
@@ -54,6 +57,10 @@ export function PlayEditor({ game, row, onOpen, onClose }: Props): ReactElement 
     const accepted = acceptRow(game, row);
     const lacksOut = row.misfit === 'halfUnfinished';
 
+    const accept = (): void => {
+        record(accepted);
+        onAccepted();
+    };
     const remove = (): void => {
         record(deleteRow(row));
         onClose();
@@ -63,7 +70,7 @@ export function PlayEditor({ game, row, onOpen, onClose }: Props): ReactElement 
     };
 
     return (
-        <Sheet title={t('corrections.editTitle')} subtitle={halfName(step, t)} onClose={onClose}>
+        <Frame title={t('corrections.editTitle')} subtitle={halfName(step, t)} onClose={onClose}>
             <Card rows testID="edited-play">
                 <PlayRow {...rowText(row, t, nameOf)} />
             </Card>
@@ -80,20 +87,9 @@ export function PlayEditor({ game, row, onOpen, onClose }: Props): ReactElement 
                     kind="tonal"
                     icon="check"
                     label={t(lacksOut ? 'corrections.endHalfHere' : 'corrections.accept')}
-                    onPress={() => record(accepted)}
+                    onPress={accept}
                 />
             )}
-            {result && <ResultChips value={result} onChoose={(chosen) => record(changeResult(step, chosen))} />}
-            {panel && panel.variants.length + panel.runners.length > 0 && (
-                <PlayChoices panel={panel} nameOf={numbered} onChoose={record} />
-            )}
-            {(hasPitches || step.play || step.runs.length > 0) && (
-                <Card rows>
-                    {result && <BatterPicker game={game} row={row} batterId={step.play?.batterId ?? UNASSIGNED} />}
-                    <PitcherPicker game={game} row={row} />
-                </Card>
-            )}
-            {hasPitches && <EarlierPitches row={row} onChoose={record} />}
             <View style={styles.actions}>
                 <Button
                     kind="secondary"
@@ -113,12 +109,24 @@ export function PlayEditor({ game, row, onOpen, onClose }: Props): ReactElement 
                     style={styles.action}
                 />
             </View>
+            {result && <SectionLabel>{t('corrections.result')}</SectionLabel>}
+            {result && <ResultChips value={result} onChoose={(chosen) => record(changeResult(step, chosen))} />}
+            {panel && panel.variants.length + panel.runners.length > 0 && (
+                <PlayChoices panel={panel} nameOf={numbered} onChoose={record} />
+            )}
+            {(hasPitches || step.play || step.runs.length > 0) && (
+                <Card rows>
+                    {result && <BatterPicker game={game} row={row} batterId={step.play?.batterId ?? UNASSIGNED} />}
+                    <PitcherPicker game={game} row={row} />
+                </Card>
+            )}
+            {hasPitches && <EarlierPitches row={row} onChoose={record} />}
             <Button label={t('common.done')} onPress={onClose} />
-        </Sheet>
+        </Frame>
     );
 }
 
 const styles = StyleSheet.create({
-    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
     action: { flexGrow: 1 },
 });

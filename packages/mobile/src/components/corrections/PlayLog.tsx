@@ -7,7 +7,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGameTeam } from '../../state/games/useGameTeam';
 import { makeStyles } from '../../styles/theme';
-import { AppText, Notice } from '../common';
+import { AppText, EmptyView, Notice, Sheet } from '../common';
+import { EditorPane } from './EditorPane';
 import { HalfHeading } from './HalfHeading';
 import { PlayEditor } from './PlayEditor';
 import { PlayRow, rowText } from './PlayRow';
@@ -22,8 +23,14 @@ interface Item {
 const newestFirst = (halves: LogHalf[]): Item[] =>
     halves.flatMap((half) => [...half.rows.map((row) => ({ half, row })), { half }]).reverse();
 
+interface Props {
+    game: Game;
+    /** The editor gets a column of its own in place of a sheet. */
+    editorBeside?: boolean;
+}
+
 /** Every play, the latest on top. A tap opens its editor. It fills its parent and scrolls. */
-export function PlayLog({ game }: { game: Game }): ReactElement {
+export function PlayLog({ game, editorBeside }: Props): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles();
     const { bottom } = useSafeAreaInsets();
@@ -32,7 +39,7 @@ export function PlayLog({ game }: { game: Game }): ReactElement {
     const [editedId, setEditedId] = useState<number>();
 
     const items = newestFirst(playLog(game));
-    const misfits = items.filter(({ row }) => row?.misfit);
+    const misfits = items.flatMap(({ row }) => (row?.misfit ? row.step.id : []));
     const edited = items.find(({ row }) => row && row.step.id === editedId)?.row;
 
     const renderItem = ({ item: { half, row } }: { item: Item }): ReactElement =>
@@ -44,13 +51,14 @@ export function PlayLog({ game }: { game: Game }): ReactElement {
             <HalfHeading inning={half.inning} half={half.half} team={teams[half.batting]} runs={half.runs} />
         );
 
-    return (
+    const list = (
         <View style={styles.log} testID="play-log">
             {misfits.length > 0 && (
                 <Notice
                     tone="warning"
                     message={t('corrections.misfitCount', { count: misfits.length })}
-                    action={{ label: t('corrections.review'), onPress: () => setEditedId(misfits.at(-1)?.row?.step.id) }}
+                    action={{ label: t('corrections.review'), onPress: () => setEditedId(misfits.at(-1)) }}
+                    style={styles.notice}
                 />
             )}
             <FlashList
@@ -61,15 +69,36 @@ export function PlayLog({ game }: { game: Game }): ReactElement {
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={{ paddingBottom: bottom + space.lg }}
                 ListHeaderComponent={
-                    misfits.length > 0 ? null : (
+                    misfits.length > 0 || editorBeside ? null : (
                         <AppText variant="caption" color="muted" style={styles.hint}>
                             {t(items.length > 0 ? 'corrections.hint' : 'corrections.emptyMessage')}
                         </AppText>
                     )
                 }
             />
-            {edited && (
-                <PlayEditor key={editedId} game={game} row={edited} onOpen={setEditedId} onClose={() => setEditedId(undefined)} />
+        </View>
+    );
+    const editor = edited && (
+        <PlayEditor
+            key={editedId}
+            game={game}
+            row={edited}
+            Frame={editorBeside ? EditorPane : Sheet}
+            onOpen={setEditedId}
+            onAccepted={() => setEditedId(misfits.findLast((id) => id !== editedId))}
+            onClose={() => setEditedId(undefined)}
+        />
+    );
+
+    return (
+        <View style={[styles.log, editorBeside && styles.columns]}>
+            {list}
+            {editorBeside ? (
+                <View style={styles.log}>
+                    {editor ?? <EmptyView title={t('corrections.pickTitle')} message={t('corrections.hint')} />}
+                </View>
+            ) : (
+                editor
             )}
         </View>
     );
@@ -78,6 +107,8 @@ export function PlayLog({ game }: { game: Game }): ReactElement {
 // The list draws one row at a time, so each carries its part of the half's card.
 const useStyles = makeStyles((palette) => ({
     log: { flex: 1 },
+    columns: { flexDirection: 'row', gap: space.md },
+    notice: { marginBottom: space.xs },
     hint: { paddingHorizontal: space.xs },
     row: { backgroundColor: palette.surface, borderColor: palette.hairline, borderWidth: 1, borderTopWidth: 0 },
     top: { borderTopWidth: 1, borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },

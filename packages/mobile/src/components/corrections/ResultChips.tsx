@@ -1,10 +1,10 @@
-import type { PlateResult } from '@rosinbook/shared/game';
+import { RESULT_KEYS, type PlateResult } from '@rosinbook/shared/game';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, ChipRow } from '../common';
 
-const KEYS = ['1B', '2B', '3B', 'HR', 'BB', 'K', 'OUT', 'E'] as const satisfies PlateResult[];
+const KEYS = ['single', 'double', 'triple', 'homeRun', 'walk', 'strikeout', 'out', 'error'] as const;
 
 /** The other results are variants of a key's. */
 const KEY_OF: Partial<Record<PlateResult, PlateResult>> = { IBB: 'BB', HBP: 'BB', CI: 'BB', SF: 'OUT', SH: 'OUT', FC: 'OUT' };
@@ -21,13 +21,13 @@ export function ResultChips({ value, onChoose }: Props): ReactElement {
     const chosen = value && (KEY_OF[value] ?? value);
     return (
         <ChipRow label={t('corrections.result')} exclusive={chosen !== undefined}>
-            {KEYS.map((result) => (
+            {KEYS.map((key) => (
                 <Chip
-                    key={result}
+                    key={key}
                     exclusive
-                    label={t(`corrections.results.${result}`)}
-                    selected={chosen && result === chosen}
-                    onPress={() => result === chosen || onChoose(result)}
+                    label={t(`live.keys.${key}`)}
+                    selected={chosen && RESULT_KEYS[key] === chosen}
+                    onPress={() => RESULT_KEYS[key] === chosen || onChoose(RESULT_KEYS[key])}
                     style={styles.chip}
                 />
             ))}

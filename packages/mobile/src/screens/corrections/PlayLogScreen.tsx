@@ -3,11 +3,12 @@ import { space } from '@rosinbook/shared/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppBar, AppBarAction, EmptyView, NARROW_MAX_WIDTH, Screen } from '../../components/common';
+import { AppBar, AppBarAction, CONTENT_MAX_WIDTH, EmptyView, Screen } from '../../components/common';
 import { PlayLog } from '../../components/corrections';
 import { useRecord } from '../../components/corrections/useRecord';
 import { LineScoreTable } from '../../components/scoreboard';
 import { goBack } from '../../hooks/goBack';
+import { useWideLayout } from '../../hooks/useWideLayout';
 import { useGameTeam } from '../../state/games/useGameTeam';
 import { GameRoute } from '../games/GameRoute';
 
@@ -18,6 +19,7 @@ export function PlayLogScreen(): ReactElement {
 function GameLog({ game }: { game: Game }): ReactElement {
     const { t } = useTranslation();
     const team = useGameTeam(game);
+    const isWide = useWideLayout();
     const record = useRecord(game);
     const { steps, canUndo, canRedo } = foldGame(game);
 
@@ -35,7 +37,11 @@ function GameLog({ game }: { game: Game }): ReactElement {
                 }
             >
                 <View style={[styles.column, styles.score]}>
-                    <LineScoreTable score={lineScore(game)} names={{ us: team.name, them: game.opponent }} size="compact" />
+                    <LineScoreTable
+                        score={lineScore(game)}
+                        names={{ us: team.name, them: game.opponent }}
+                        size={isWide ? 'large' : 'compact'}
+                    />
                 </View>
             </AppBar>
             {steps.length === 0 ? (
@@ -46,7 +52,7 @@ function GameLog({ game }: { game: Game }): ReactElement {
                 />
             ) : (
                 <View style={[styles.column, styles.log]}>
-                    <PlayLog game={game} />
+                    <PlayLog game={game} editorBeside={isWide} />
                 </View>
             )}
         </Screen>
@@ -54,7 +60,7 @@ function GameLog({ game }: { game: Game }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    column: { width: '100%', maxWidth: NARROW_MAX_WIDTH, alignSelf: 'center', paddingHorizontal: space.md },
+    column: { width: '100%', maxWidth: CONTENT_MAX_WIDTH, alignSelf: 'center', paddingHorizontal: space.md },
     score: { paddingBottom: space.md },
     log: { flex: 1, paddingTop: space.md },
 });

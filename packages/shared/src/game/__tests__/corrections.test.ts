@@ -3,6 +3,7 @@ import {
     changeResult,
     correctBatter,
     correctPitcher,
+    correctPitchTotal,
     countMisfits,
     deleteRow,
     END_GAME,
@@ -10,6 +11,7 @@ import {
     missedPitches,
     missedPitchingChange,
     plateResult,
+    playLog,
     situationBefore,
     startOf,
     UNDO,
@@ -112,6 +114,14 @@ test('a sacrifice fly that becomes the third out is an ordinary out', () => {
 test('a double play with two out makes only the third', () => {
     const s = insert(new Scorer().tap('out', 'single', 'out').variant('doublePlay'), 0, 'K');
     expect([s.pitcher('opp10').line.outs, s.misfits]).toEqual([3, ['tooManyOuts']]);
+});
+
+test('a note made after the last out opens no half in the log', () => {
+    const s = new Scorer({ innings: 1 })
+        .quietHalves(2)
+        .record(END_GAME)
+        .record(correctPitchTotal('us', 'ann', 12));
+    expect(playLog(s.game).map(({ rows }) => rows.length)).toEqual([3, 4]);
 });
 
 test('a final game stays final through a correction and its Undo', () => {

@@ -171,6 +171,12 @@ describe('pitch counts', () => {
         });
     });
 
+    test('catching up past a batter takes no pitch away, and makes the total a floor', () => {
+        const s = inField().tap('ball', 'strike');
+        expect(s.record(catchUp(s.now, { balls: 0 })).pitcher('ann').count).toMatchObject({ total: 1, atLeast: false });
+        expect(s.record(catchUp(s.now, { outs: 1, strikes: 0 })).pitcher('ann').count).toMatchObject({ total: 1, atLeast: true });
+    });
+
     test('a resumed game counts each pitch on the day it was thrown', () => {
         const s = inField().tap('ball', 'out').record(SUSPEND_GAME).record(resumeGameOn('2027-04-09')).tap('ball', 'ball', 'out');
         expect(workloadsOf(s.game).map(({ playerId, day, total, inningsCaught }) => [playerId, day, total, inningsCaught])).toEqual(

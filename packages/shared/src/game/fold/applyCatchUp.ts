@@ -1,7 +1,7 @@
 import { HOME, type RunEvent, type SetEvent, type SpotId } from '../model/events';
 import { UNASSIGNED } from '../model/setup';
 import { currentBatter, spotById } from './battingOrder';
-import { addPitches } from './pitchCounts';
+import { addPitches, withUnseenPitches } from './pitchCounts';
 import { creditedBatter } from './rbi';
 import { NEW_TURN, type Runner, type Situation, withSide } from './situation';
 import type { Outcome } from './step';
@@ -33,13 +33,17 @@ function setRunners(now: Situation, id: number, wanted: NonNullable<SetEvent['ru
 function setCount(now: Situation, event: SetEvent, pitcherId: string): Situation {
     const { balls = now.balls, strikes = now.strikes } = event;
     const isNewBatter = event.batter !== undefined && event.batter !== currentBatter(now)?.id;
-    const start = isNewBatter && (balls !== now.balls || strikes !== now.strikes) ? { ...now, ...NEW_TURN } : now;
+    const isNewCount = balls !== now.balls || strikes !== now.strikes;
+    const wasRetired = (event.outs ?? 0) > now.outs && (balls < now.balls || strikes < now.strikes);
+    const start = (isNewBatter && isNewCount) || wasRetired ? { ...now, ...NEW_TURN } : now;
     return { ...addPitches(start, pitcherId, balls + strikes - start.balls - start.strikes, {}), balls, strikes };
 }
 
 export function applySet(now: Situation, id: number, event: SetEvent, pitcherId: string): Outcome {
     const runners = event.runners ? setRunners(now, id, event.runners, pitcherId) : now.runners;
-    const after = { ...setCount(now, event, pitcherId), outs: event.outs ?? now.outs, runners };
+    const { outs = now.outs } = event;
+    const missedBatters = outs + runners.length > now.outs + now.runners.length;
+    const after = { ...setCount(missedBatters ? withUnseenPitches(now, pitcherId) : now, event, pitcherId), outs, runners };
     if (event.batter === undefined) return { after };
     if (!spotById(now[now.batting], event.batter)) return { after, misfit: 'notInOrder' };
     return { after: withSide(after, now.batting, { dueSpot: event.batter }) };

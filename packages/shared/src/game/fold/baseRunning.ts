@@ -40,7 +40,7 @@ export function holdBack(moves: Move[], runs = Infinity): Move[] {
     });
 }
 
-export function isForceOut(now: Situation, play: PlayEvent, move: Move): boolean {
+function isForceOut(now: Situation, play: PlayEvent, move: Move): boolean {
     const batterRan = play.type !== 'RUNNERS' && !isCaught(play) && !(play.type === 'K' && batterMove(play)?.out);
     return Boolean(move.out) && batterRan && move.from !== PLATE && move.to === move.from + 1 && isForced(now, move.from);
 }

@@ -34,6 +34,12 @@ export function addPitches(now: Situation, pitcherId: string, count: number, kno
     return withSide({ ...now, turn }, side, { pitches });
 }
 
+export function withUnseenPitches(now: Situation, pitcherId: string): Situation {
+    const side = fieldingSide(now);
+    const { pitches } = now[side];
+    return withSide(now, side, { pitches: { ...pitches, [pitcherId]: { ...(pitches[pitcherId] ?? NO_PITCHES), complete: 'no' } } });
+}
+
 /** The pitches that a result still needs on top of the count. */
 export function pitchesNeeded(now: Situation, play: PlayEvent): number {
     if (play.type === 'RUNNERS' || play.noPitch) return 0;

@@ -33,7 +33,7 @@ export interface PitchTally {
     firstToLastBatter: number;
     /** The scorer has recorded single pitches. */
     followed: boolean;
-    /** `likely`: results added their last pitch. `no`: a whole walk or strikeout went by with no pitch recorded. */
+    /** `likely`: results added their last pitch. `no`: a walk, a strikeout or whole turns went by with no pitch recorded. */
     complete: 'yes' | 'likely' | 'no';
 }
 

@@ -22,7 +22,7 @@ export type Correction =
     | { type: 'DELETE'; targets: number[] };
 
 /** Starts, suspends, resumes, ends or reopens the game. Undo leaves it alone. */
-export interface StateChange {
+interface StateChange {
     type: 'STATE';
     state: Exclude<GameState, 'draft'>;
     /** On resuming: the day on which later pitches count. */

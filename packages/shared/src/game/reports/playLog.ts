@@ -44,10 +44,14 @@ function rowsOf(steps: Step[]): LogRow[] {
     return latest ? [...rows, rowOf(latest, pitches)] : rows;
 }
 
+const halfIndex = ({ inning, half }: Step): number => inning * 2 + Number(half === 'bottom');
+
 /** Every half that has an event, oldest first. */
-export const playLog = perFold(({ steps, now }): LogHalf[] => {
+export const playLog = perFold(({ steps, now, state }): LogHalf[] => {
     const halves: Step[][] = [];
-    for (const step of steps) (halves[step.inning * 2 + Number(step.half === 'bottom')] ??= []).push(step);
+    // What was noted after the last out, such as a corrected pitch count, opens no half of its own.
+    const lastPlayed = state === 'final' ? steps.findLast(({ played }) => played) : undefined;
+    for (const step of steps) (halves[Math.min(halfIndex(step), halfIndex(lastPlayed ?? step))] ??= []).push(step);
 
     return halves.flatMap((own, index) => {
         if (!own[0]) return [];

@@ -19,7 +19,7 @@ import { type GamePlayer, otherSide } from '../model/setup';
 import type { LogRow } from '../reports/playLog';
 import { asEvent } from './defaultPlays';
 import { changePitcher, substitute } from './people';
-import { insteadOf } from './variants';
+import { insteadOf } from './variant';
 
 /** The row's own events. The pitches before a runner's third out belong to a batter, not to that play. */
 function eventsOf({ step, pitches }: LogRow): Step[] {

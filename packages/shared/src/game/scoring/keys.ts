@@ -6,7 +6,7 @@ import type { Scoresheet } from '../model/journal';
 import { asEvent, usualPlay } from './defaultPlays';
 import { type KeyPress, pressRbi, pressRun } from './runKeys';
 
-const RESULT_KEYS = {
+export const RESULT_KEYS = {
     single: '1B',
     double: '2B',
     triple: '3B',

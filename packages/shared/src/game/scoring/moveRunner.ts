@@ -29,13 +29,16 @@ function retire(now: Situation, play: PlayEvent, move: Move): Move {
     return { ...putOutAt(move, tagged ? move.from : base), as: stealing ? 'caughtStealing' : move.as };
 }
 
+/** As far as someone who moves at all usually gets with no error. */
+export const usualBase = (now: Situation, play: PlayEvent, { from }: Move): number =>
+    from + Math.max(from === PLATE ? hitBases(play) : usualAdvance(now, play.type, from), 1);
+
 function bringTo(now: Situation, play: PlayEvent, move: Move, to: number): Move {
     const isQuietStrikeout = play.type === 'K' && !play.cause && errorsOn(play) === 0 && play.moves.at(-1)?.out;
     const joinsSteal = move.to === move.from && errorsOn(play) === 0 && play.moves.some((other) => other.as === 'steal');
     const steals = move.from !== PLATE && (isQuietStrikeout || joinsSteal || move.as === 'caughtStealing');
     const as = steals ? 'steal' : move.as;
-    const deserved = move.from === PLATE ? hitBases(play) || 1 : move.from + Math.max(usualAdvance(now, play.type, move.from), 1);
-    const onError = errorsOn(play) > 0 && play.type !== 'E' && to > deserved;
+    const onError = errorsOn(play) > 0 && play.type !== 'E' && to > usualBase(now, play, move);
     return sendTo({ ...move, as: as === 'pickoff' ? undefined : as, onError: onError || undefined }, to);
 }
 

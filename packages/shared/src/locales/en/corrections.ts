@@ -29,16 +29,6 @@ export const corrections = {
     },
     editTitle: 'Correct this play',
     result: 'Result',
-    results: {
-        '1B': 'Single',
-        '2B': 'Double',
-        '3B': 'Triple',
-        HR: 'HR',
-        BB: 'Walk',
-        K: 'Strikeout',
-        OUT: 'Out',
-        E: 'Error',
-    },
     batter: 'Batter',
     pinchHitter: '{{name}} (pinch hitter)',
     newPitcher: 'A new pitcher',
@@ -57,7 +47,7 @@ export const corrections = {
     insert: 'Insert before',
     insertTitle: 'Add a missed play',
     insertHint: 'Later plays stay with the players who made them.',
-    insertRun: 'A run by nobody in particular',
+    insertRun: 'An unassigned run',
     deleted: 'Play deleted',
     catchUp: {
         title: 'Catch up',
@@ -72,4 +62,5 @@ export const corrections = {
         third: 'On third',
         nobody: 'Nobody',
     },
+    pickTitle: 'Spot a mistake?',
 };

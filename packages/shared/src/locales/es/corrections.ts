@@ -32,16 +32,6 @@ export const corrections: Translation<typeof english> = {
     },
     editTitle: 'Corregir jugada',
     result: 'Resultado',
-    results: {
-        '1B': 'Sencillo',
-        '2B': 'Doble',
-        '3B': 'Triple',
-        HR: 'Jonrón',
-        BB: 'Boleto',
-        K: 'Ponche',
-        OUT: 'Out',
-        E: 'Error',
-    },
     batter: 'Bateador',
     pinchHitter: '{{name}} (emergente)',
     newPitcher: 'Otro lanzador',
@@ -75,4 +65,5 @@ export const corrections: Translation<typeof english> = {
         third: 'En tercera',
         nobody: 'Nadie',
     },
+    pickTitle: '¿Ves un error?',
 };

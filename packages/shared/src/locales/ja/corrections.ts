@@ -30,16 +30,6 @@ export const corrections: Translation<typeof english> = {
     },
     editTitle: 'プレーを修正',
     result: '結果',
-    results: {
-        '1B': '単打',
-        '2B': '二塁打',
-        '3B': '三塁打',
-        HR: '本塁打',
-        BB: '四球',
-        K: '三振',
-        OUT: 'アウト',
-        E: '失策',
-    },
     batter: '打者',
     pinchHitter: '{{name}}（代打）',
     newPitcher: '新しい投手',
@@ -73,4 +63,5 @@ export const corrections: Translation<typeof english> = {
         third: '三塁走者',
         nobody: 'なし',
     },
+    pickTitle: '記録の間違いを直す',
 };

@@ -30,16 +30,6 @@ export const corrections: Translation<typeof english> = {
     },
     editTitle: '플레이 수정',
     result: '결과',
-    results: {
-        '1B': '1루타',
-        '2B': '2루타',
-        '3B': '3루타',
-        HR: '홈런',
-        BB: '볼넷',
-        K: '삼진',
-        OUT: '아웃',
-        E: '실책',
-    },
     batter: '타자',
     pinchHitter: '{{name}} (대타)',
     newPitcher: '새 투수',
@@ -73,4 +63,5 @@ export const corrections: Translation<typeof english> = {
         third: '3루 주자',
         nobody: '없음',
     },
+    pickTitle: '잘못된 기록이 있나요?',
 };

@@ -30,16 +30,6 @@ export const corrections: Translation<typeof english> = {
     },
     editTitle: '修正這一筆',
     result: '結果',
-    results: {
-        '1B': '一安',
-        '2B': '二安',
-        '3B': '三安',
-        HR: '全壘打',
-        BB: '保送',
-        K: '三振',
-        OUT: '出局',
-        E: '失誤',
-    },
     batter: '打者',
     pinchHitter: '{{name}}（代打）',
     newPitcher: '新投手',
@@ -73,4 +63,5 @@ export const corrections: Translation<typeof english> = {
         third: '三壘跑者',
         nobody: '無人',
     },
+    pickTitle: '發現記錯了嗎？',
 };

@@ -9,9 +9,9 @@ import {
     type Game,
     type GameEvent,
 } from '@rosinbook/shared/game';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, ChipRow, SectionLabel, Sheet } from '../common';
+import { Button, Chip, ChipRow, SectionLabel, type SheetProps } from '../common';
 import { ResultChips } from './ResultChips';
 import { useNames } from './useNames';
 import { useRecord } from './useRecord';
@@ -25,11 +25,12 @@ export interface Gap {
 interface Props {
     game: Game;
     gap: Gap;
+    Frame: ComponentType<SheetProps>;
     onAdded: (stepId: number) => void;
     onClose: () => void;
 }
 
-export function InsertSheet({ game, gap, onAdded, onClose }: Props): ReactElement {
+export function MissedPlay({ game, gap, Frame, onAdded, onClose }: Props): ReactElement {
     const { t } = useTranslation();
     const { numbered } = useNames(game);
     const record = useRecord(game);
@@ -41,7 +42,7 @@ export function InsertSheet({ game, gap, onAdded, onClose }: Props): ReactElemen
     const batter = numbered(currentBatter(atPlate)?.playerId ?? UNASSIGNED);
 
     return (
-        <Sheet title={t('corrections.insertTitle')} subtitle={t('corrections.insertHint')} onClose={onClose}>
+        <Frame title={t('corrections.insertTitle')} subtitle={t('corrections.insertHint')} onClose={onClose}>
             <SectionLabel>{t('corrections.picked', { role: t('corrections.batter'), name: batter })}</SectionLabel>
             <ResultChips onChoose={(result) => add(gap.turn, plateResult(atPlate, result))} />
             {onBases.runners.map(({ base, playerId }) => {
@@ -66,6 +67,6 @@ export function InsertSheet({ game, gap, onAdded, onClose }: Props): ReactElemen
                 label={t('corrections.insertRun')}
                 onPress={() => add(gap.runners, { type: 'RUN', side: onBases.batting })}
             />
-        </Sheet>
+        </Frame>
     );
 }
