@@ -28,7 +28,7 @@ test('pitch limits warn on the card, carry rest into the next game and never blo
     await expect(card).toContainText(/68 of 67 pitches.*Over limit/);
     await endGame(page);
     await finishRatings(page);
-    await expect(shown(page, '68 pitches · Can pitch again on Thu, Apr 8')).toBeVisible();
+    await expect(shown(page, /68 pitches\sCan pitch again on Thu, Apr 8/)).toBeVisible();
 
     await page.clock.setSystemTime('2027-04-07T17:00');
     await page.goto('/');

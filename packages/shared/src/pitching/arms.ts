@@ -8,7 +8,7 @@ export const INNINGS_CAUGHT_THAT_BAR_PITCHING = 4;
 
 const LONGEST_REST = 4;
 
-export type PitchingBar = 'resting' | 'thirdDay' | 'caught' | 'dailyMaximum';
+type PitchingBar = 'resting' | 'thirdDay' | 'caught' | 'dailyMaximum';
 
 /** How one player's arm stands on one day. */
 export interface Arm {

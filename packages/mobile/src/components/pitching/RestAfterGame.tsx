@@ -7,7 +7,6 @@ import { useAppSelector } from '../../state/hooks';
 import { selectArms } from '../../state/pitching/selectors';
 import { pitchesText, restText } from '../../state/pitching/usePitchLoad';
 import { Card, ListRow } from '../common';
-import { dotted } from '../games/dotted';
 import { PeopleSheet } from '../people/PeopleSheet';
 import { PlayerRow } from '../people/PlayerRow';
 
@@ -28,7 +27,7 @@ export function RestAfterGame({ game }: { game: Game }): ReactElement | null {
                 key={playerId}
                 game={game}
                 playerId={playerId}
-                detail={dotted(pitchesText(count.total, count.atLeast, t), rest)}
+                detail={`${pitchesText(count.total, count.atLeast, t)}\n${rest}`}
             />
         );
     });

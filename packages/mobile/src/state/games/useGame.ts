@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '../hooks';
 import { readGames } from '../persistence/thunks';
 import { gameRead } from './gamesSlice';
 
-export type GameLookup = Game | 'loading' | 'missing' | 'unreadable';
+type GameLookup = Game | 'loading' | 'missing' | 'unreadable';
 
 /** A whole game. A final one is read from the device the first time it is asked for. */
 export function useGame(id: string): GameLookup {

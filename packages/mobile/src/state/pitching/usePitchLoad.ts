@@ -9,7 +9,7 @@ import { selectArms } from './selectors';
 
 const NEARLY_DONE = 10;
 
-export interface PitchLoad {
+interface PitchLoad {
     /** "62 of 85 pitches" */
     count: string;
     /** Of the daily maximum, 0 to 1. */
