@@ -17,6 +17,8 @@ import { PlayShelf } from './PlayShelf';
 import { TacticExport } from './TacticExport';
 
 const HINT_HEIGHT = 52;
+/** Leaves an upright tablet room for the shelf of plays. */
+const WIDEST_BOARD = 720;
 
 function hintFor(tool: Tool): 'line' | 'curve' | 'marker' | 'eraser' {
     if (tool === 'curve' || tool === 'eraser') return tool;
@@ -58,7 +60,8 @@ export function BoardStage({ tactic, tool, color, onBrowse }: Props): ReactEleme
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const [room, onLayout] = useMeasuredSize();
-    const size = room && boardSizeWithin({ width: room.width - 2 * space.md, height: room.height - HINT_HEIGHT });
+    const size =
+        room && boardSizeWithin({ width: Math.min(WIDEST_BOARD, room.width - 2 * space.md), height: room.height - HINT_HEIGHT });
 
     return (
         <>
