@@ -3,12 +3,13 @@ import type { JerseyPattern, Uniform } from './uniform';
 
 const TWO_TONE_PATTERNS: readonly JerseyPattern[] = ['vStripes', 'hStripe', 'sash'];
 
-/** The edge that names and numbers need when they would not read on the cloth behind them. A team colour, if one will do. */
+/** The edge that names and numbers need when they would not read on the cloth behind them. The trim's colour, if that will do. */
 export function letteringOutline({ pattern, primary, secondary, numberColor }: Uniform): string | undefined {
     const grounds = TWO_TONE_PATTERNS.includes(pattern) ? [primary, secondary] : [primary];
     const setsOffNumber = (color: string): boolean => isReadable(numberColor, color);
     if (grounds.every(setsOffNumber)) return undefined;
-    return [primary, secondary].find(setsOffNumber) ?? mostReadable(numberColor, [brand.white, brand.black]);
+    const trimWillDo = !grounds.includes(secondary) && setsOffNumber(secondary);
+    return trimWillDo ? secondary : mostReadable(numberColor, [brand.white, brand.black]);
 }
 
 export interface LetteringArea {
@@ -37,7 +38,7 @@ const widthOf = (text: string): number => Array.from(text).reduce((sum, letter) 
 
 function wrapEvenly(text: string, lineCount: number): string[] {
     const pieces = text
-        .split(/( )/)
+        .split(/( |[^ -]*-)/)
         .flatMap((word) => (widthOf(word) > LONGEST_UNBROKEN_EMS ? (word.match(SYLLABLE) ?? []) : [word]));
     const share = widthOf(text) / lineCount;
     const lines: string[] = [];

@@ -55,7 +55,8 @@ test('a number reads on the token and on the jersey in any colours', () => {
 
 test.each([
     ['white on solid red', DEFAULT_UNIFORM, undefined],
-    ['white on red and white stripes', { ...DEFAULT_UNIFORM, pattern: 'vStripes' }, DEFAULT_UNIFORM.primary],
+    ['white on red and white stripes', { ...DEFAULT_UNIFORM, pattern: 'vStripes' }, '#000000'],
+    ['navy on navy with gold trim', { ...allIn('#14284B'), secondary: '#F6BE2C' }, '#F6BE2C'],
     ['all white', allIn('#FFFFFF'), '#000000'],
     ['all black', allIn('#000000'), '#FFFFFF'],
 ])('the outline of %s', (_, uniform, outline) => {
@@ -80,6 +81,7 @@ describe('lettering', () => {
         ['Foxes', ['FOXES']],
         [' Riverside   Foxes ', ['RIVERSIDE', 'FOXES']],
         ['Águilas de San Pedro', ['ÁGUILAS DE', 'SAN PEDRO']],
+        ['Wojciechowski-Montgomery', ['WOJCIECHOWSKI-', 'MONTGOMERY']],
         ['한강 호랑이', ['한강', '호랑이']],
         ['多摩川リバーフォックス', ['多摩川リバー', 'フォックス']],
     ])('%j is set as %j', (name, lines) => {
