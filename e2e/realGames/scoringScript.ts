@@ -13,7 +13,12 @@ import { eventFor } from '../../dev/tools/replay/enterGame';
 import { planTaps, type Tap } from '../../dev/tools/replay/planTaps';
 import type { RealGame } from '../../dev/tools/replay/realGames';
 
-export type Action = Tap | { pitch: 'ball' | 'strike' | 'foul' } | { replace: string; by: string } | { placeRunner: true };
+/** `betweenPitches`: a steal, a wild pitch or the like, after which the batter is still up. */
+export type Action =
+    | (Tap & { betweenPitches: boolean })
+    | { pitch: 'ball' | 'strike' | 'foul' }
+    | { replace: string; by: string }
+    | { placeRunner: true };
 
 /** "h7" is "Player H07", which no other name begins with. */
 export const surname = (id: string) => id.toUpperCase().replace(/\d+/, (digits) => digits.padStart(2, '0'));
@@ -43,7 +48,7 @@ export function scoringScript(real: RealGame): { actions: Action[]; game: Game }
         const { now } = foldGame(game);
         if ('play' in step) {
             const plan = planTaps(game, step);
-            actions.push(...plan.taps);
+            actions.push(...plan.taps.map((tap) => ({ ...tap, betweenPitches: step.play === 'runners' })));
             game = plan.game;
         } else if ('pitch' in step) {
             actions.push(step);

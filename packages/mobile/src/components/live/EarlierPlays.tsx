@@ -47,9 +47,9 @@ export function EarlierPlays({ fold: { steps, now }, nameOf, rows, rowHeight }: 
 const Line = memo(function Line({ icon, text, height }: { icon: IconName; text: string; height: number }) {
     const styles = useStyles();
     return (
-        <View style={[styles.line, { height }]}>
+        <View style={[styles.line, { height: height - space.xs }]}>
             <Icon name={icon} size={18} color="muted" />
-            <AppText variant="caption" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.text}>
+            <AppText variant="caption" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.05} style={styles.text}>
                 {text}
             </AppText>
         </View>
@@ -61,6 +61,8 @@ const useStyles = makeStyles((palette) => ({
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.sm,
+        marginTop: space.xs,
+        paddingTop: space.xs,
         marginHorizontal: space.sm,
         borderTopWidth: 1,
         borderColor: palette.hairline,

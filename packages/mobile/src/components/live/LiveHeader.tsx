@@ -111,7 +111,7 @@ function InningAndCount({ game, compact = false }: { game: Game; compact?: boole
 const styles = StyleSheet.create({
     board: { backgroundColor: brand.navy },
     compact: { paddingHorizontal: space.xs, paddingBottom: space.xs },
-    full: { paddingHorizontal: space.sm, paddingBottom: space.sm },
+    full: { gap: space.xs, paddingHorizontal: space.sm, paddingBottom: space.sm },
     wide: { padding: space.md, gap: space.sm, borderRadius: radius.md },
     scoreRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.sm },
     situation: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

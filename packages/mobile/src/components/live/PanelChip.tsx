@@ -43,7 +43,7 @@ export function PanelChip({ chip, style }: { chip: ChipSpec; style: StyleProp<Vi
                         numberOfLines={2}
                         selectable={false}
                         maxFontSizeMultiplier={CHIP_TEXT_SCALE}
-                        style={styles.label}
+                        style={[styles.label, label.includes(' ') && styles.wrapping]}
                     >
                         {label}
                     </AppText>
@@ -64,5 +64,6 @@ const useStyles = makeStyles((palette) => ({
         borderColor: palette.hairline,
     },
     selected: { borderWidth: 2, borderColor: palette.primary, backgroundColor: palette.primaryTint },
+    wrapping: { paddingHorizontal: 3 },
     label: { fontSize: CHIP_FONT_SIZE, lineHeight: 15 },
 }));

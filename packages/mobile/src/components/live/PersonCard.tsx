@@ -2,12 +2,13 @@ import { radius, space, type Tone } from '@rosinbook/shared/theme';
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
+import { fonts } from '../../styles/fonts';
 import { makeStyles, usePalette } from '../../styles/theme';
 import { AppText, Icon, Touchable } from '../common';
 
 const THREE_LINES = 54;
 const FOUR_LINES = 78;
-const LARGE_FROM = 120;
+const LARGE_FROM = 112;
 
 interface Props {
     testID: string;
@@ -61,7 +62,7 @@ export const PersonCard = memo(function PersonCard(props: Props): ReactElement {
                 {line}
             </AppText>
             {showsNote && (
-                <AppText variant={warns ? 'label' : 'caption'} color={warns ? tone : 'muted'} {...text} style={lineStyle}>
+                <AppText variant="caption" color={warns ? tone : 'muted'} {...text} style={[lineStyle, warns && styles.warning]}>
                     {note}
                 </AppText>
             )}
@@ -92,6 +93,8 @@ const useStyles = makeStyles((palette) => ({
     tightName: { fontSize: 16, lineHeight: 18 },
     line: { fontSize: 13, lineHeight: 15.5 },
     largeLine: { fontSize: 16, lineHeight: 22 },
+    // A warning is the longest line, and must not be cut short.
+    warning: { fontFamily: fonts.figure },
     track: {
         position: 'absolute',
         left: 0,

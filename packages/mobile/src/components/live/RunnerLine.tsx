@@ -7,7 +7,7 @@ import { PANEL_EDGE, type LiveLayout } from './liveLayout';
 import { CHIP_TEXT_SCALE, PanelChip, type ChipSpec } from './PanelChip';
 
 /** Of the row's width; the name has the rest. */
-const CHIPS_SHARE = 0.72;
+const CHIPS_SHARE = { usual: 0.72, manyMarks: 0.8 };
 
 interface Props {
     name: string;
@@ -22,7 +22,8 @@ export function RunnerLine({ name, chips, layout, onNextRunner }: Props): ReactE
     const { t } = useTranslation();
     const areBases = chips[0]?.role === 'radio';
     const columns = Math.max(chips.length, areBases ? 5 : 3);
-    const width = Math.max(TOUCH_TARGET, ((layout.width - 2 * PANEL_EDGE) * CHIPS_SHARE) / columns);
+    const share = !areBases && columns > 3 ? CHIPS_SHARE.manyMarks : CHIPS_SHARE.usual;
+    const width = Math.max(TOUCH_TARGET, ((layout.width - 2 * PANEL_EDGE) * share) / columns);
     const label = (
         <AppText
             variant="label"

@@ -11,8 +11,10 @@ export const PANEL_EDGE = 6;
 /** Below this, as in half of a split screen, the whole screen scrolls. */
 export const LEAST_HEIGHT = 496;
 
+/** A low browser window is no tablet, yet too wide for one column. */
+const TWO_COLUMNS_FROM = 800;
 const FULL_HEADER_FROM = 720;
-const HEADER_HEIGHT = { compact: 106, full: 176, wide: 60 };
+const HEADER_HEIGHT = { compact: 106, full: 178, wide: 60 };
 const FIELD_HEIGHT = { least: 104, plain: 130, roomy: 184 };
 
 /** Depends on the window alone and never on the game, which is why no key moves. */
@@ -46,7 +48,7 @@ function phoneLayout({ width, height }: Size): LiveLayout {
 }
 
 function wideLayout({ width, height }: Size): LiveLayout {
-    const [gap, rowHeight] = [space.md, 52];
+    const [gap, rowHeight] = [space.md, height < 600 ? TOUCH_TARGET : 52];
     const landscape = width > height;
     const keyHeight = clamp(Math.round(height / 12), TOUCH_TARGET, 88);
     const aboveKeys = height - HEADER_HEIGHT.wide - KEY_ROWS * keyHeight - 4 * gap + 2 * CELL_INSET;
@@ -59,4 +61,5 @@ function wideLayout({ width, height }: Size): LiveLayout {
 }
 
 /** Shares out the room between the status bar and the home bar. */
-export const liveLayout = (room: Size, wide: boolean): LiveLayout => (wide ? wideLayout(room) : phoneLayout(room));
+export const liveLayout = (room: Size, wide: boolean): LiveLayout =>
+    wide || room.width >= TWO_COLUMNS_FROM ? wideLayout(room) : phoneLayout(room);

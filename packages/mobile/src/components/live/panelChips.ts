@@ -3,7 +3,7 @@ import type { Translate } from '@rosinbook/shared/i18n';
 import { rowsToShow } from './ChipGrid';
 import type { LiveLayout } from './liveLayout';
 import type { ChipSpec } from './PanelChip';
-import { markedRunners, movableRunners, shareRows, type SectionRows } from './panelPlan';
+import { markedRunners, marksInPanel, movableRunners, shareRows, type SectionRows } from './panelPlan';
 
 export interface PanelChips {
     variants: ChipSpec[];
@@ -44,7 +44,7 @@ export function panelChips(
         variants,
         fielders,
         basesOf: ({ from, bases }) => worded(`base-${from}`, 'radio', bases),
-        marksOf: ({ from, marks }) => worded(`mark-${from}`, 'checkbox', marks),
+        marksOf: (runner) => worded(`mark-${runner.from}`, 'checkbox', marksInPanel(runner)),
         rows: shareRows(panel, wanted, rows),
     };
 }

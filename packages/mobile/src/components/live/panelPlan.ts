@@ -12,9 +12,12 @@ export const batterReached = ({ step }: PlayPanel): boolean => BATTER_REACHED.ha
 /** Those who could have ended up somewhere else. */
 export const movableRunners = ({ runners }: PlayPanel): RunnerRow[] => runners.filter(({ bases }) => bases.length > 1);
 
+/** Whether a run beat the third out is said by the runner's bases. */
+export const marksInPanel = ({ marks }: RunnerRow): RunnerRow['marks'] => marks.filter(({ id }) => id !== 'crossedFirst');
+
 /** Those with something to say besides an error, which the play's own chips already offer. */
 export const markedRunners = ({ runners, fielders }: PlayPanel): RunnerRow[] =>
-    runners.filter(({ marks }) => marks.some(({ id }) => id !== 'onError' || fielders.length > 0));
+    runners.filter((runner) => marksInPanel(runner).some(({ id }) => id !== 'onError' || fielders.length > 0));
 
 /** Shares the panel's rows among its sections, first to what a scorer is likeliest to change. */
 export function shareRows(panel: PlayPanel, wanted: SectionRows, rows: number): SectionRows {
