@@ -1,4 +1,4 @@
-import { describeStep, isPitch, type Fold, type NameOf } from '@rosinbook/shared/game';
+import { describeStep, isPitch, type Fold, type NameOf, type Situation } from '@rosinbook/shared/game';
 import { space } from '@rosinbook/shared/theme';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,14 @@ const MOST_LINES = 3;
 /** More steps than three long turns take. */
 const STEPS_BACK = 60;
 
+const HINT_ICONS = { keysHint: 'gesture-tap', adjustHint: 'pencil-outline', runnerHint: 'run-fast' } as const;
+
+function hintsFor({ inning, runners }: Situation, isNew: boolean): (keyof typeof HINT_ICONS)[] {
+    if (inning > 1) return [];
+    if (runners.length > 0) return ['runnerHint'];
+    return isNew ? ['keysHint', 'adjustHint', 'runnerHint'] : [];
+}
+
 interface Props {
     fold: Fold;
     nameOf: NameOf;
@@ -17,26 +25,22 @@ interface Props {
     rowHeight: number;
 }
 
-/** Takes the rows that the chips left free: the plays before the last and, in the first inning, a hint. */
+/** Takes the rows that the chips left free: the plays before the last and, in the first inning, hints. */
 export function EarlierPlays({ fold: { steps, now }, nameOf, rows, rowHeight }: Props): ReactElement {
     const { t } = useTranslation();
-    const showsHint = now.inning === 1 && (now.runners.length > 0 || steps.length === 0);
+    const lines = Math.min(rows, MOST_LINES);
     const earlier = steps
         .slice(-STEPS_BACK, -1)
         .filter(({ event }) => !isPitch(event))
-        .reverse()
-        .slice(0, Math.min(rows, MOST_LINES) - Number(showsHint));
+        .reverse();
+    const hints = hintsFor(now, earlier.length === 0).slice(0, lines);
 
     return (
         <>
-            {showsHint && (
-                <Line
-                    icon="gesture-tap"
-                    text={t(steps.length === 0 ? 'live.panel.keysHint' : 'live.panel.runnerHint')}
-                    height={rowHeight}
-                />
-            )}
-            {earlier.map((step) => {
+            {hints.map((hint) => (
+                <Line key={hint} icon={HINT_ICONS[hint]} text={t(`live.panel.${hint}`)} height={rowHeight} />
+            ))}
+            {earlier.slice(0, lines - hints.length).map((step) => {
                 const { title, detail } = describeStep(step, t, nameOf);
                 return <Line key={step.id} icon="history" text={`${title} ${detail}`} height={rowHeight} />;
             })}

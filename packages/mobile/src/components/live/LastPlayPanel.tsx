@@ -96,10 +96,10 @@ export function LastPlayPanel({ game, scorer, layout }: Props): ReactElement {
                         onChooseRunner={actions.chooseRunner}
                     />
                 )}
+                {usedRows < freeRows && offers.length === 0 && (
+                    <EarlierPlays fold={fold} nameOf={nameOf} rows={freeRows - usedRows} rowHeight={rowHeight} />
+                )}
             </View>
-            {usedRows < freeRows && offers.length === 0 && (
-                <EarlierPlays fold={fold} nameOf={nameOf} rows={freeRows - usedRows} rowHeight={rowHeight} />
-            )}
             {offers.map((offer) => (
                 <OfferRow key={offer.message} offer={offer} height={rowHeight} />
             ))}

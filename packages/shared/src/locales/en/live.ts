@@ -18,6 +18,7 @@ export const live = {
         runnerPlays: 'Runner plays',
         replaceRunner: 'Pinch runner',
         dismiss: 'Not now',
+        adjustHint: 'Runners move by themselves. Adjust them here afterward.',
     },
     count: 'Balls {{balls}}, strikes {{strikes}}, outs {{outs}}',
     bases: 'Runners on base',

@@ -21,6 +21,7 @@ export const live: Translation<typeof english> = {
         runnerPlays: 'Jugadas del corredor',
         replaceRunner: 'Corredor emergente',
         dismiss: 'Ahora no',
+        adjustHint: 'Los corredores avanzan solos. Después los ajustas aquí.',
     },
     count: 'Bolas {{balls}}, strikes {{strikes}}, outs {{outs}}',
     bases: 'Corredores en base',

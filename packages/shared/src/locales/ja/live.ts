@@ -21,6 +21,7 @@ export const live: Translation<typeof english> = {
         runnerPlays: '走者のプレー',
         replaceRunner: '代走',
         dismiss: 'あとで',
+        adjustHint: '走者は自動で進みます。違うときはここで直せます。',
     },
     count: '{{balls}}ボール、{{strikes}}ストライク、{{outs}}アウト',
     bases: '塁上の走者',

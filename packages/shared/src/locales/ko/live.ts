@@ -21,6 +21,7 @@ export const live: Translation<typeof english> = {
         runnerPlays: '주루 플레이',
         replaceRunner: '대주자',
         dismiss: '나중에',
+        adjustHint: '주자는 자동으로 진루합니다. 다르면 여기서 고치세요.',
     },
     count: '{{balls}}볼 {{strikes}}스트라이크 {{outs}}아웃',
     bases: '누상의 주자',

@@ -21,6 +21,7 @@ export const live: Translation<typeof english> = {
         runnerPlays: '跑壘狀況',
         replaceRunner: '代跑',
         dismiss: '暫時不要',
+        adjustHint: '跑者會自動推進，之後可在這裡調整。',
     },
     count: '{{balls}}壞球，{{strikes}}好球，{{outs}}出局',
     bases: '壘上跑者',
