@@ -25,6 +25,7 @@ const phone = (platform) => ({
     preset: `jest-expo/${platform}`,
     roots: ['packages/mobile', 'test'],
     testMatch: ['**/*.test.{ts,tsx}'],
+    transform: { '\\.mjs$': 'babel-jest' },
     setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
     transformIgnorePatterns,
 });
