@@ -1,6 +1,8 @@
 import path from 'node:path';
 import { FOXES_PLAYERS } from '../dev/demo/foxes';
 import { button, dialog, expect, openApp, radio, shown, tab, test, textbox } from './support/app';
+import { chooseFile } from './support/files';
+import { field, fielders } from './support/lineup';
 import { addPlayers, createTeam } from './support/team';
 
 const rosterRows = (page) => button(page, /, number \d+, overall/);
@@ -16,7 +18,8 @@ test.describe('team', { tag: '@core' }, () => {
         await expect(rosterRows(page)).toHaveCount(9);
 
         await tab(page, 'Lineup').tap();
-        await expect(tab(page, 'Lineup')).toBeVisible();
+        await expect(button(field(page), 'Shortstop: choose a player')).toBeVisible();
+        await expect(fielders(page)).toHaveCount(0);
     });
 
     test('the player form keeps what was typed beside an error, and saves every field', async ({ page }) => {
@@ -30,9 +33,7 @@ test.describe('team', { tag: '@core' }, () => {
         await button(page, 'Back').tap();
         await button(dialog(page, 'Discard changes?'), 'Keep editing').tap();
         await textbox(page, 'Number').fill('0');
-        const chooser = page.waitForEvent('filechooser');
-        await button(page, 'Add photo').tap();
-        await (await chooser).setFiles(path.join(__dirname, '../packages/mobile/assets/icon.png'));
+        await chooseFile(button(page, 'Add photo'), path.join(__dirname, '../packages/mobile/assets/icon.png'));
         await expect(button(page, 'Change photo')).toBeVisible();
         await radio(page, 'Switch').tap();
         await radio(page, 'Catcher').tap();

@@ -16,21 +16,26 @@ const SLIDE = { duration: 180 };
 export interface SheetProps extends PropsWithChildren {
     title: string;
     subtitle?: string;
+    /** Holds the sheet open over work that must finish first. */
+    locked?: boolean;
     onClose: () => void;
 }
 
 /** A bottom sheet, open while it is mounted. It is as tall as its content, and scrolls past the window's height. */
-export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, subtitle, locked, onClose, children }: SheetProps): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles();
     const { top, bottom } = useSafeAreaInsets();
     const { width } = useWindowDimensions();
+    const close = (): void => {
+        if (!locked) onClose();
+    };
 
     return (
-        <Overlay label={title} onRequestClose={onClose}>
-            <Scrim onPress={onClose} />
+        <Overlay label={title} onRequestClose={close}>
+            <Scrim onPress={close} />
             <BottomSheet
-                enablePanDownToClose
+                enablePanDownToClose={!locked}
                 onClose={onClose}
                 animationConfigs={SLIDE}
                 topInset={top + space.xl}
@@ -53,7 +58,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
                                 </AppText>
                             ) : null}
                         </View>
-                        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+                        <IconButton icon="close" label={t('common.close')} disabled={locked} onPress={close} />
                     </View>
                     <View style={[styles.body, { paddingBottom: bottom + space.lg }]}>{children}</View>
                 </BottomSheetScrollView>

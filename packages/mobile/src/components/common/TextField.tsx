@@ -35,36 +35,40 @@ export function Labelled({ label, hint, error, style, children }: PropsWithChild
 }
 
 // A controlled `value` or a `maxLength` breaks CJK typing on iOS.
-export interface TextFieldProps extends LabelProps, Omit<TextInputProps, 'value' | 'maxLength' | 'style'> {
+interface TextBoxProps extends Omit<TextInputProps, 'value' | 'maxLength'> {
+    invalid?: boolean;
     ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, style, onFocus, onBlur, ...input }: TextFieldProps): ReactElement {
+/** An input alone, for a row that already says what it is. */
+export function TextBox({ invalid, style, onFocus, onBlur, ...input }: TextBoxProps): ReactElement {
     const styles = useStyles();
     const palette = usePalette();
     const [focused, setFocused] = useState(false);
     return (
+        <TextInput
+            placeholderTextColor={palette.muted}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            onFocus={(event) => {
+                setFocused(true);
+                onFocus?.(event);
+            }}
+            onBlur={(event) => {
+                setFocused(false);
+                onBlur?.(event);
+            }}
+            style={[styles.input, input.multiline && styles.multiline, focused && styles.focused, invalid && styles.invalid, style]}
+            {...input}
+        />
+    );
+}
+
+export type TextFieldProps = LabelProps & Omit<TextBoxProps, 'style' | 'invalid'>;
+
+export function TextField({ label, hint, error, style, ...input }: TextFieldProps): ReactElement {
+    return (
         <Labelled label={label} hint={hint} error={error} style={style}>
-            <TextInput
-                aria-label={label}
-                placeholderTextColor={palette.muted}
-                maxFontSizeMultiplier={MAX_TEXT_SCALE}
-                onFocus={(event) => {
-                    setFocused(true);
-                    onFocus?.(event);
-                }}
-                onBlur={(event) => {
-                    setFocused(false);
-                    onBlur?.(event);
-                }}
-                style={[
-                    styles.input,
-                    input.multiline && styles.multiline,
-                    focused && styles.focused,
-                    Boolean(error) && styles.invalid,
-                ]}
-                {...input}
-            />
+            <TextBox aria-label={label} invalid={Boolean(error)} {...input} />
         </Labelled>
     );
 }
@@ -83,7 +87,7 @@ const useStyles = makeStyles((palette) => ({
         fontFamily: fonts.regular,
         fontSize: 17,
     },
-    multiline: { minHeight: 96, paddingTop: space.md, textAlignVertical: 'top' },
+    multiline: { minHeight: 96, maxHeight: 240, paddingTop: space.md, textAlignVertical: 'top' },
     focused: { borderColor: palette.primary, outlineStyle: 'solid', outlineWidth: 1, outlineColor: palette.primary },
     invalid: { borderColor: palette.out, outlineColor: palette.out },
 }));

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Button, ChoiceChips, FormTextField, Labelled, Logo, Screen } from '../../components/common';
+import { RestoreFlow } from '../../components/data/RestoreFlow';
 import { useNameForm } from '../../hooks/useNameForm';
 import { useWideLayout } from '../../hooks/useWideLayout';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -64,6 +65,9 @@ export function OnboardingScreen(): ReactElement {
                             onSubmitEditing={() => void submit()}
                         />
                         <Button label={t('onboarding.start')} onPress={submit} />
+                        <RestoreFlow>
+                            {(pick) => <Button kind="text" label={t('data.restore.title')} onPress={pick} style={styles.restore} />}
+                        </RestoreFlow>
                         <AppText variant="caption" color="muted" align="center">
                             {t('onboarding.privacy')}
                         </AppText>
@@ -80,6 +84,7 @@ const styles = StyleSheet.create({
     widePage: { flexDirection: 'row' },
     half: { width: '50%', justifyContent: 'center' },
     hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
+    restore: { marginVertical: -space.md },
     wordmark: { textTransform: 'uppercase', letterSpacing: 1.5 },
     form: { width: '100%', maxWidth: 440, alignSelf: 'center', padding: space.lg, paddingVertical: space.xl, gap: space.lg },
 });

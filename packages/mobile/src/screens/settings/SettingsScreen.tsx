@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountCard } from '../../components/broadcast/AccountCard';
 import { AppBar, Card, Columns, ListRow, Logo, RadioRow, Screen, ScrollBody, Segmented } from '../../components/common';
+import { BackupCard } from '../../components/data/BackupCard';
 import { UnreadableCard } from '../../components/settings/UnreadableCard';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
@@ -40,6 +41,7 @@ export function SettingsScreen(): ReactElement {
     );
     const data = (
         <>
+            <BackupCard />
             <AccountCard />
             <UnreadableCard />
             <Card rows>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppBar, Columns, EmptyView, Notice, Screen, ScrollBody } from '../../components/common';
+import { ExportSeasonAction } from '../../components/data/ExportSeasonAction';
 import { LeadersCard } from '../../components/stats/LeadersCard';
 import { PlayerTables } from '../../components/stats/PlayerTables';
 import { RecordCard } from '../../components/stats/RecordCard';
@@ -63,7 +64,14 @@ export function StatsScreen(): ReactElement {
             <AppBar
                 title={t('common.tabs.stats')}
                 subtitle={name}
-                actions={hasGames && <SeasonSelector seasons={seasons} value={season} onChange={setSeason} />}
+                actions={
+                    hasGames && (
+                        <>
+                            <SeasonSelector seasons={seasons} value={season} onChange={setSeason} />
+                            <ExportSeasonAction season={season} />
+                        </>
+                    )
+                }
             />
             {hasGames ? <SeasonStats season={season} /> : <NoStats />}
         </Screen>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { router } from 'expo-router';
 import { AppBar, Fab, Screen } from '../../components/common';
+import { ExportRosterAction } from '../../components/data/ExportRosterAction';
 import { SettingsAction } from '../../components/settings/SettingsAction';
 import { NoPlayers } from '../../components/team/NoPlayers';
 import { RosterList } from '../../components/team/RosterList';
@@ -22,7 +23,12 @@ export function TeamScreen(): ReactElement {
                 title={name}
                 subtitle={t('common.tabs.team')}
                 titleAction={{ label: t('team.teams.switch', { name }), onPress: () => setSwitching(true) }}
-                actions={<SettingsAction />}
+                actions={
+                    <>
+                        <ExportRosterAction />
+                        <SettingsAction />
+                    </>
+                }
             >
                 <TeamTools />
             </AppBar>

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Player } from '@rosinbook/shared/roster';
-import { addTeamRecordCases, type RecordsState } from '../records';
+import { addTeamRecordCases, byId, type RecordsState } from '../records';
 
 const initialState: RecordsState<Player> = { records: {} };
 
@@ -11,6 +11,9 @@ export const playersSlice = createSlice({
         playerSaved(state, { payload }: PayloadAction<Player>) {
             state.records[payload.id] = payload;
         },
+        playersSaved(state, { payload }: PayloadAction<Player[]>) {
+            Object.assign(state.records, byId(payload));
+        },
         playerDeleted(state, { payload: id }: PayloadAction<string>) {
             delete state.records[id];
         },
@@ -18,4 +21,4 @@ export const playersSlice = createSlice({
     extraReducers: (builder) => addTeamRecordCases(builder, 'player', initialState),
 });
 
-export const { playerSaved, playerDeleted } = playersSlice.actions;
+export const { playerSaved, playersSaved, playerDeleted } = playersSlice.actions;

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppBarAction, OverflowMenu } from '../../common';
+import { useBoxScoreExport } from '../../data/useBoxScoreExport';
 import { PeopleSheet } from '../../people/PeopleSheet';
 import { ResultSheet } from '../card/ResultSheet';
 import { gameTitle } from '../gameWords';
@@ -11,6 +12,7 @@ import { useDeleteGame } from '../useDeleteGame';
 export function SummaryActions({ game, onReopen }: { game: Game; onReopen: () => void }): ReactElement {
     const { t } = useTranslation();
     const deleteGame = useDeleteGame(game);
+    const exportBoxScoreAction = useBoxScoreExport(game);
     const [sheet, setSheet] = useState<'result' | 'pitchCounts'>();
     const isFinal = game.state === 'final';
     const wasScored = game.journal.length > 0;
@@ -38,6 +40,7 @@ export function SummaryActions({ game, onReopen }: { game: Game; onReopen: () =>
                         label: t('broadcast.title'),
                         onPress: () => router.navigate(`/game/${game.id}/broadcast`),
                     },
+                    wasScored && exportBoxScoreAction,
                     wasScored &&
                         isFinal && { icon: 'lock-open-variant-outline', label: t('games.continue.final'), onPress: onReopen },
                     { icon: 'trash-can-outline', label: t('games.delete'), destructive: true, onPress: deleteGame },

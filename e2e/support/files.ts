@@ -1,0 +1,12 @@
+import type { FileChooser, Locator } from '@playwright/test';
+
+export async function chooseFile(control: Locator, file: Parameters<FileChooser['setFiles']>[0]) {
+    const [chooser] = await Promise.all([control.page().waitForEvent('filechooser'), control.tap()]);
+    await chooser.setFiles(file);
+}
+
+/** The path of the file that a tap on the control downloads. */
+export async function download(control: Locator) {
+    const [file] = await Promise.all([control.page().waitForEvent('download'), control.tap()]);
+    return file.path();
+}

@@ -1,0 +1,2 @@
+export * from './rosterCsv';
+export * from './statsCsv';
