@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { END_GAME, recordEvent, SUSPEND_GAME } from '@rosinbook/shared/game';
 import { LANGUAGES } from '@rosinbook/shared/i18n';
 import { gzipSync } from 'node:zlib';
@@ -6,6 +5,7 @@ import { sampleGame } from '../dev/api/sampleGame';
 import { VIEWPORTS } from '../dev/browser/chromium';
 import { FOXES, FOXES_PLAYERS } from '../dev/demo/foxes';
 import { simulateGame } from '../dev/demo/simulateGame';
+import { findSeriousViolations } from './support/accessibility';
 import { expect, tab } from './support/app';
 import { API_URL, headline, notice, switchableSocket, test, VIDEO_ID } from './support/spectator';
 
@@ -15,17 +15,7 @@ const midGame = (fields = {}) =>
     simulateGame(sampleGame(fields), { seed: 3, until: (now) => now.inning > 1 && now.batting === 'us' && now.runners.length > 0 });
 
 async function expectAccessible(page, state) {
-    const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .options({ iframes: false, resultTypes: ['violations'] })
-        .analyze();
-    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-    expect
-        .soft(
-            serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-            state
-        )
-        .toEqual([]);
+    expect.soft(await findSeriousViolations(page), state).toEqual([]);
 }
 
 test.describe('the spectator page', { tag: '@release' }, () => {
