@@ -1,4 +1,4 @@
-import type { Lineup } from '../lineup';
+import type { Lineup, PlannedInning } from '../lineup';
 import type { WallClock } from '../time';
 import { foldGame } from './fold/foldGame';
 import { isBeforeFirstPitch } from './fold/situation';
@@ -18,6 +18,13 @@ export interface GameRating {
     note?: string;
 }
 
+export interface GamePlan {
+    /** Index 0 is the first inning. */
+    innings: PlannedInning[];
+    /** The players who were present when `innings` was last planned. */
+    playerIds: string[];
+}
+
 export interface Game {
     id: string;
     teamId: string;
@@ -30,6 +37,8 @@ export interface Game {
     journal: JournalEntry[];
     /** By player id. */
     ratings: Record<string, GameRating>;
+    /** The planned defense of each inning. It is not part of the journal, so it is never broadcast. */
+    plan?: GamePlan;
     /** Only for a game that nobody scored. */
     finalScore?: Score;
 }
@@ -38,7 +47,7 @@ interface GameDetails extends Pick<Game, 'opponent' | 'date' | 'homeAway' | 'fin
     rules: GameRules;
 }
 
-interface NewGame extends GameDetails, Pick<Game, 'id' | 'teamId'> {
+interface NewGame extends GameDetails, Pick<Game, 'id' | 'teamId' | 'plan'> {
     lineup?: Pick<Lineup, 'slots' | 'battingOrder' | 'formation' | 'orderMode'>;
     /** Everyone present, the bench included. Whoever in the lineup is not among them is left out. */
     players?: readonly GamePlayer[];
@@ -58,7 +67,7 @@ function ourSide({ lineup, players = [] }: NewGame): SideSetup {
 
 /** A draft, or with `finalScore` a final game that nobody scored. */
 export function createGame(fields: NewGame): Game {
-    const { id, teamId, opponent, date, homeAway, rules, finalScore } = fields;
+    const { id, teamId, opponent, date, homeAway, rules, plan, finalScore } = fields;
     const setup = { homeAway, rules, us: ourSide(fields), them: namelessOpponent() };
     return {
         id,
@@ -70,6 +79,7 @@ export function createGame(fields: NewGame): Game {
         setup,
         journal: [],
         ratings: {},
+        plan,
         finalScore,
     };
 }

@@ -16,5 +16,6 @@ export {
 } from './lineup';
 export * from './lineupAsText';
 export * from './lineupSchema';
+export * from './planSchema';
 export { reconcileLineup } from './reconcile';
 export * from './slots';

@@ -3,6 +3,7 @@ import { MAX_JERSEY_NUMBER, POSITIONS } from '../roster';
 import { idSchema, instantSchema, nameSchema } from '../schema';
 import { FORMATIONS } from './formations';
 import { ORDER_MODES } from './lineup';
+import { MAX_PLANNED_INNINGS, plannedInningsSchema } from './planSchema';
 
 const LARGEST_ROSTER = MAX_JERSEY_NUMBER + 1;
 
@@ -28,6 +29,11 @@ export const lineupSchema = z.object({
     /** Where players taken off the field used to bat, kept for those who replace them. */
     vacatedSpots: z.array(z.object({ position: positionSchema, spot: spotSchema })).max(POSITIONS.length),
     absent: z.array(idSchema).max(LARGEST_ROSTER),
+    /** The innings plan, from the second inning on. `slots` is its first inning. */
+    laterInnings: plannedInningsSchema
+        .min(1)
+        .max(MAX_PLANNED_INNINGS - 1)
+        .optional(),
     /** When it was last edited or opened. */
     updatedAt: instantSchema,
 });

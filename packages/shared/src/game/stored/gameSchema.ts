@@ -1,8 +1,9 @@
 import * as z from 'zod';
+import { plannedInningsSchema } from '../../lineup';
 import { idSchema, nameSchema, noteSchema, wallClockSchema } from '../../schema';
 import { type Game, MAX_FINAL_SCORE, MAX_GAME_RATING } from '../game';
 import { GAME_STATES } from '../model/journal';
-import { HOME_AWAY } from '../model/setup';
+import { HOME_AWAY, MAX_SIDE_PLAYERS } from '../model/setup';
 import { GAME_RESULTS, type GameSummary } from '../reports/summary';
 import { journalEntrySchema, referenceSchema } from './journalSchema';
 import { packJournal, unpackJournal } from './packedJournal';
@@ -30,6 +31,7 @@ export const gameSchema: z.ZodType<Game> = z
         setup: gameSetupSchema,
         journal: z.array(z.unknown()),
         ratings: z.record(idSchema, z.object(rating)),
+        plan: z.object({ innings: plannedInningsSchema, playerIds: z.array(idSchema).max(MAX_SIDE_PLAYERS) }).optional(),
         finalScore: z.object({ us: finalRuns, them: finalRuns }).optional(),
     })
     .transform((stored, context) => {
