@@ -1,1 +1,3 @@
+export * from './badgeTones';
+export * from './opponentUniform';
 export * from './shortTeamNames';

@@ -1,22 +1,12 @@
-import {
-    awaySide,
-    describeStep,
-    homeSide,
-    type LogRow,
-    type Misfit,
-    type NameOf,
-    type PlayTone,
-    type StepWords,
-} from '@rosinbook/shared/game';
+import { awaySide, describeStep, homeSide, type LogRow, type Misfit, type NameOf, type StepWords } from '@rosinbook/shared/game';
 import type { Translate } from '@rosinbook/shared/i18n';
-import { radius, space, toneColors, type Tone } from '@rosinbook/shared/theme';
+import { BADGE_TONES } from '@rosinbook/shared/scoreboard';
+import { radius, space, toneColors } from '@rosinbook/shared/theme';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../styles/theme';
 import { AppText, Icon, Touchable } from '../common';
-
-const TONES: Record<PlayTone, Tone | undefined> = { hit: 'hit', out: 'out', error: 'warning', onBase: 'primary', note: undefined };
 
 interface RowText extends StepWords {
     stepId: number;
@@ -38,7 +28,7 @@ interface Props extends RowText {
 export const PlayRow = memo(function PlayRow({ stepId, badge, tone, title, detail, score, misfit, onPress }: Props): ReactElement {
     const { t } = useTranslation();
     const palette = usePalette();
-    const color = TONES[tone];
+    const color = BADGE_TONES[tone];
     const reason = misfit && t(`corrections.misfits.${misfit}`);
     const content = (
         <>

@@ -1,6 +1,7 @@
 import { BASE_POINTS, frameField, toPixels, type Box } from '@rosinbook/shared/field';
 import { bagName, playerNames, playerOf, type Runner, type Situation } from '@rosinbook/shared/game';
 import { initialsOf } from '@rosinbook/shared/roster';
+import { OPPONENT_UNIFORM } from '@rosinbook/shared/scoreboard';
 import { brand, radius, space, TOUCH_TARGET } from '@rosinbook/shared/theme';
 import type { Uniform } from '@rosinbook/shared/uniform';
 import { memo, type PropsWithChildren, type ReactElement } from 'react';
@@ -10,7 +11,6 @@ import { clamp } from 'react-native-reanimated';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { AppText, PlayerToken, Touchable } from '../common';
 import { Field } from '../field/Field';
-import { OPPONENT_UNIFORM } from '../people/opponentUniform';
 
 const DIAMOND: Box = { x: 19, y: 38, width: 62, height: 56 };
 const RING = 3;

@@ -1,10 +1,10 @@
 import { foldGame, playerNames, playerOf, type Game } from '@rosinbook/shared/game';
+import { OPPONENT_UNIFORM } from '@rosinbook/shared/scoreboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGameTeam } from '../../state/games/useGameTeam';
 import { Icon, ListRow, PlayerToken, type ListRowProps } from '../common';
 import { dotted } from '../games/dotted';
-import { OPPONENT_UNIFORM } from './opponentUniform';
 
 interface Props extends Omit<ListRowProps, 'title' | 'leading'> {
     game: Game;

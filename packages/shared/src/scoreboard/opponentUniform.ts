@@ -1,5 +1,5 @@
-import { brand } from '@rosinbook/shared/theme';
-import type { Uniform } from '@rosinbook/shared/uniform';
+import { brand } from '../theme';
+import type { Uniform } from '../uniform';
 
 export const OPPONENT_UNIFORM: Uniform = {
     pattern: 'solid',
