@@ -1,16 +1,18 @@
 import { APP_TEXTS } from '@rosinbook/shared/locales';
-import { listPlayers, readRosterFile } from '@rosinbook/shared/rosterImport';
+import { extractPlayers, parseRosterFile } from '@rosinbook/shared/rosterImport';
 import { readFileSync } from 'node:fs';
 
-function fail(message: string): never {
+const ERROR_MESSAGES = APP_TEXTS.en.data.import.errors;
+
+function exitWithError(message: string): never {
     console.error(message);
     process.exit(1);
 }
 
-const { refusals } = APP_TEXTS.en.data.import;
-const sheet = readRosterFile(readFileSync(process.argv[2] ?? fail('Usage: npm run roster -- FILE')));
-if (typeof sheet === 'string') fail(refusals[sheet]);
+const filePath = process.argv[2] ?? exitWithError('Usage: npm run roster -- FILE');
+const { value: table, error } = parseRosterFile(readFileSync(filePath));
+if (error) exitWithError(ERROR_MESSAGES[error]);
 
-const { players } = listPlayers(sheet);
-if (players.length === 0) fail(refusals.notARoster);
-console.log(JSON.stringify(players.map(({ fields }) => ({ number: null, ...fields }))));
+const { playerRows } = extractPlayers(table);
+if (playerRows.length === 0) exitWithError(ERROR_MESSAGES.noNameColumn);
+console.log(JSON.stringify(playerRows.map(({ fields }) => ({ number: null, ...fields }))));

@@ -1,4 +1,4 @@
-import { writeBackup } from '@rosinbook/shared/backup';
+import { serializeBackup } from '@rosinbook/shared/backup';
 import { demoSeason } from '../../dev/demo/demoSeason';
 import { FOXES } from '../../dev/demo/foxes';
 import { button, openApp, radio, shown, textbox } from '../support/app';
@@ -32,7 +32,7 @@ export const DATA_SCENES: Scene[] = [
         name: 'data-import-error',
         async open(page, t) {
             await previewText(page, t, '');
-            await shown(page, t('data.import.refusals.empty')).waitFor();
+            await shown(page, t('data.import.errors.empty')).waitFor();
         },
     },
     {
@@ -56,7 +56,7 @@ export const DATA_SCENES: Scene[] = [
             await chooseBackupFile(
                 page,
                 t,
-                writeBackup({ savedAt: FOXES.createdAt, records: demoSeason({ games: 2 }), photos: {} })
+                serializeBackup({ savedAt: FOXES.createdAt, records: demoSeason({ games: 2 }), photos: {} })
             );
             await shown(page, t('data.restore.keep')).waitFor();
         },
@@ -65,7 +65,7 @@ export const DATA_SCENES: Scene[] = [
         name: 'data-restore-error-sheet',
         async open(page, t) {
             await chooseBackupFile(page, t, '{}');
-            await shown(page, t('data.restore.refusals.foreign')).waitFor();
+            await shown(page, t('data.restore.errors.unknownFormat')).waitFor();
         },
     },
     {

@@ -5,8 +5,8 @@ export async function chooseFile(control: Locator, file: Parameters<FileChooser[
     await chooser.setFiles(file);
 }
 
-/** The path of the file that a tap on the control downloads. */
-export async function download(control: Locator) {
+/** Taps `control` and returns the path of the downloaded file. */
+export async function downloadFile(control: Locator) {
     const [file] = await Promise.all([control.page().waitForEvent('download'), control.tap()]);
     return file.path();
 }

@@ -1,2 +1,3 @@
 export * from './backupFile';
+export { BACKUP_KINDS, countRecords, removeOrphans, type BackupRecords } from './backupRecords';
 export * from './planRestore';

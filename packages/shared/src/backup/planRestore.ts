@@ -1,50 +1,49 @@
 import deepEqual from 'fast-deep-equal';
 import type { Player } from '../roster';
 import { writeRecord, type Records } from '../storage';
-import { forEachKind, type BackupKind, type BackupRecords } from './backupFile';
+import { buildBackupRecords, type BackupKind, type BackupRecords } from './backupRecords';
 
-/** A restore never deletes: what the device has and the backup lacks stays. */
+/** Both fields hold records of the backup. A restore never deletes a record that only the device has. */
 export interface RestorePlan {
-    /** In the backup and not on the device. */
+    /** The device has no record with the same id. */
     missing: BackupRecords;
-    /** On both, but not alike. These are the backup's. */
-    differing: BackupRecords;
+    /** The device has a record with the same id and different content. */
+    conflicting: BackupRecords;
 }
 
-function isAlike<Kind extends BackupKind>(kind: Kind, one: Records[Kind], other: Records[Kind]): boolean {
-    const [oneText, otherText] = [writeRecord(kind, one), writeRecord(kind, other)];
-    return oneText === otherText || deepEqual(JSON.parse(oneText), JSON.parse(otherText));
+/** Compares the serialized forms, which omit derived and undefined fields. Key order can differ between them. */
+function isEqualRecord<Kind extends BackupKind>(kind: Kind, left: Records[Kind], right: Records[Kind]): boolean {
+    const leftJson = writeRecord(kind, left);
+    const rightJson = writeRecord(kind, right);
+    return leftJson === rightJson || deepEqual(JSON.parse(leftJson), JSON.parse(rightJson));
 }
 
-export function planRestore(backup: BackupRecords, device: BackupRecords): RestorePlan {
-    const select = (
-        keep: <Kind extends BackupKind>(kind: Kind, record: Records[Kind], own?: Records[Kind]) => boolean
-    ): BackupRecords =>
-        forEachKind((kind) => {
-            const own = new Map(device[kind].map((record) => [record.id, record]));
-            return backup[kind].filter((record) => keep(kind, record, own.get(record.id)));
+export function planRestore(backupRecords: BackupRecords, deviceRecords: BackupRecords): RestorePlan {
+    const missing = buildBackupRecords((kind) => {
+        const deviceIds = new Set(deviceRecords[kind].map((record) => record.id));
+        return backupRecords[kind].filter((record) => !deviceIds.has(record.id));
+    });
+    const conflicting = buildBackupRecords((kind) => {
+        const deviceRecordsById = new Map(deviceRecords[kind].map((record) => [record.id, record]));
+        return backupRecords[kind].filter((record) => {
+            const deviceRecord = deviceRecordsById.get(record.id);
+            return deviceRecord !== undefined && !isEqualRecord(kind, record, deviceRecord);
         });
-    return {
-        missing: select((_kind, _record, own) => !own),
-        differing: select((kind, record, own) => own !== undefined && !isAlike(kind, record, own)),
-    };
+    });
+    return { missing, conflicting };
 }
 
-/** A player whose number has been given away since the backup comes back archived. */
-function withoutNumberClashes(restored: Player[], onDevice: readonly Player[]): Player[] {
-    const restoredIds = new Set(restored.map(({ id }) => id));
-    const jersey = ({ teamId, number }: Player): string => `${teamId} ${number}`;
-    const worn = new Set(onDevice.filter(({ id, archived }) => !archived && !restoredIds.has(id)).map(jersey));
-    return restored.map((player) => (worn.has(jersey(player)) ? { ...player, archived: true } : player));
+const getNumberKey = ({ teamId, number }: Player): string => `${teamId} ${number}`;
+
+/** Archives each of `restoredPlayers` whose number an active teammate on the device has, since numbers are unique in a team. */
+function archiveDuplicateNumbers(restoredPlayers: Player[], devicePlayers: readonly Player[]): Player[] {
+    const restoredIds = new Set(restoredPlayers.map((player) => player.id));
+    const unaffectedPlayers = devicePlayers.filter((player) => !player.archived && !restoredIds.has(player.id));
+    const usedNumberKeys = new Set(unaffectedPlayers.map(getNumberKey));
+    return restoredPlayers.map((player) => (usedNumberKeys.has(getNumberKey(player)) ? { ...player, archived: true } : player));
 }
 
-export function recordsToRestore(
-    { missing, differing }: RestorePlan,
-    replace: boolean,
-    playersOnDevice: readonly Player[]
-): BackupRecords {
-    const records = forEachKind((kind) => missing[kind].concat(replace ? differing[kind] : []));
-    return { ...records, player: withoutNumberClashes(records.player, playersOnDevice) };
+export function getRecordsToRestore(plan: RestorePlan, shouldOverwrite: boolean, devicePlayers: readonly Player[]): BackupRecords {
+    const records = buildBackupRecords((kind) => plan.missing[kind].concat(shouldOverwrite ? plan.conflicting[kind] : []));
+    return { ...records, player: archiveDuplicateNumbers(records.player, devicePlayers) };
 }
-
-export const countRecords = (records: BackupRecords): number => Object.values(records).reduce((sum, list) => sum + list.length, 0);

@@ -2,59 +2,64 @@ import { boxScore, foldGame, lineScore, playerNames, type Game } from '../game';
 import type { Translate } from '../i18n';
 import { battingColumn, NO_FIGURE, pitchingColumn, type StatColumn } from '../stats';
 import { dayOf } from '../time';
-import { toCsv, type CsvRow } from './toCsv';
+import { serializeCsv, type CsvRow } from './serializeCsv';
 
-const BOX_BATTING = (['pa', 'ab', 'r', 'h', 'double', 'triple', 'hr', 'rbi', 'bb', 'so', 'hbp', 'sf', 'sb'] as const).map(
-    battingColumn
-);
-const BOX_PITCHING = (['ip', 'h', 'r', 'er', 'bb', 'so', 'pitches'] as const).map(pitchingColumn);
+const BOX_SCORE_BATTING_KEYS = ['pa', 'ab', 'r', 'h', 'double', 'triple', 'hr', 'rbi', 'bb', 'so', 'hbp', 'sf', 'sb'] as const;
+const BOX_SCORE_PITCHING_KEYS = ['ip', 'h', 'r', 'er', 'bb', 'so', 'pitches'] as const;
+const LINE_SCORE_TOTAL_KEYS = ['r', 'h', 'e'] as const;
 
-interface Table<Line> {
+interface StatTable<Line> {
+    /** The header of the name column. */
+    title: string;
+    columns: StatColumn<Line>[];
     rows: readonly { playerId: string; line: Line }[];
     total: Line;
 }
 
-type NameOf = (playerId: string) => string;
+type GetPlayerName = (playerId: string) => string;
 
-function tableRows<Line>(
-    title: string,
-    { rows, total }: Table<Line>,
-    columns: StatColumn<Line>[],
-    nameOf: NameOf,
-    t: Translate
-): CsvRow[] {
-    // An empty cell, unlike a dash, leaves a spreadsheet's column numeric.
-    const figures = (line: Line): string[] => columns.map(({ text }) => text(line).replace(NO_FIGURE, ''));
+function buildTableRows<Line>(table: StatTable<Line>, getPlayerName: GetPlayerName, t: Translate): CsvRow[] {
+    // An empty cell, unlike `NO_FIGURE`, keeps a spreadsheet column numeric.
+    const formatLine = (line: Line): string[] => table.columns.map((column) => column.text(line).replace(NO_FIGURE, ''));
     return [
-        [title, ...columns.map(({ head }) => head(t))],
-        ...rows.map(({ playerId, line }) => [nameOf(playerId), ...figures(line)]),
-        [t('baseball.totals'), ...figures(total)],
+        [table.title, ...table.columns.map((column) => column.head(t))],
+        ...table.rows.map(({ playerId, line }) => [getPlayerName(playerId), ...formatLine(line)]),
+        [t('baseball.totals'), ...formatLine(table.total)],
     ];
 }
 
-export function seasonCsv<Line>(table: Table<Line>, columns: StatColumn<Line>[], nameOf: NameOf, t: Translate): string {
-    return toCsv(tableRows(t('baseball.player'), table, columns, nameOf, t));
+export function buildStatTableCsv<Line>(table: StatTable<Line>, getPlayerName: GetPlayerName, t: Translate): string {
+    return serializeCsv(buildTableRows(table, getPlayerName, t));
 }
 
-/** The line score, then each side's batting and pitching, away first. */
-export function boxScoreCsv(game: Game, teamName: string, t: Translate): string {
-    const names = { us: teamName, them: game.opponent };
-    const nameOf = playerNames(foldGame(game).now, t, 'full');
-    const { rows } = lineScore(game);
-    const innings = rows[0].cells.map((_, index) => index + 1);
+/** Contains the line score, then the batting and pitching tables of the away and home teams. */
+export function buildBoxScoreCsv(game: Game, teamName: string, t: Translate): string {
+    const teamNames = { us: teamName, them: game.opponent };
+    const getPlayerName = playerNames(foldGame(game).now, t, 'full');
+    const lineScoreRows = lineScore(game).rows;
+    const inningNumbers = lineScoreRows[0].cells.map((_, index) => index + 1);
+    const totalHeaders = LINE_SCORE_TOTAL_KEYS.map((key) => t(`baseball.lineScore.${key}`));
 
-    return toCsv([
-        [dayOf(game.date), ...innings, ...(['r', 'h', 'e'] as const).map((total) => t(`baseball.lineScore.${total}`))],
-        ...rows.map(({ side, cells, runs, hits, errors }) => [names[side], ...cells.map((cell) => cell ?? ''), runs, hits, errors]),
-        ...rows.flatMap(({ side }) => {
-            const { batting, battingTotal, pitching, pitchingTotal } = boxScore(game)[side];
-            return [
-                [],
-                [names[side]],
-                ...tableRows(t('baseball.battingTitle'), { rows: batting, total: battingTotal }, BOX_BATTING, nameOf, t),
-                [],
-                ...tableRows(t('baseball.pitchingTitle'), { rows: pitching, total: pitchingTotal }, BOX_PITCHING, nameOf, t),
-            ];
-        }),
-    ]);
+    const csvRows: CsvRow[] = [[dayOf(game.date), ...inningNumbers, ...totalHeaders]];
+    for (const { side, cells, runs, hits, errors } of lineScoreRows) {
+        csvRows.push([teamNames[side], ...cells.map((cell) => cell ?? ''), runs, hits, errors]);
+    }
+    for (const { side } of lineScoreRows) {
+        const sideStats = boxScore(game)[side];
+        const battingTable = {
+            title: t('baseball.battingTitle'),
+            columns: BOX_SCORE_BATTING_KEYS.map(battingColumn),
+            rows: sideStats.batting,
+            total: sideStats.battingTotal,
+        };
+        const pitchingTable = {
+            title: t('baseball.pitchingTitle'),
+            columns: BOX_SCORE_PITCHING_KEYS.map(pitchingColumn),
+            rows: sideStats.pitching,
+            total: sideStats.pitchingTotal,
+        };
+        csvRows.push([], [teamNames[side]], ...buildTableRows(battingTable, getPlayerName, t));
+        csvRows.push([], ...buildTableRows(pitchingTable, getPlayerName, t));
+    }
+    return serializeCsv(csvRows);
 }

@@ -1,4 +1,12 @@
-export { SHEET_FIELDS, type SheetField } from './headings';
+export * from './extractPlayers';
+export { MAX_IMPORT_BYTES } from './limits';
+export * from './parseRoster';
 export * from './planImport';
-export * from './readPlayers';
-export * from './readSheet';
+export {
+    countColumns,
+    getColumnValues,
+    MAPPABLE_FIELDS,
+    type ColumnMap,
+    type MappableField,
+    type RosterTable,
+} from './rosterTable';

@@ -1,90 +1,100 @@
+import deepEqual from 'fast-deep-equal';
 import { createPlayer, parseJerseyNumber, type Player } from '../roster';
-import type { ListedFields, ListedPlayer } from './readPlayers';
-import { wordKey } from './words';
+import { toKeyword } from './keywords';
+import type { PlayerFields, PlayerRow } from './parsePlayerRow';
 
-/** What the coach changed in the preview, by row. */
-export type ImportEdits = Record<number, { number?: string; leftOut?: boolean }>;
+/** The user's changes to one row in the preview. */
+export interface RowEdit {
+    rawNumber?: string;
+    isExcluded?: boolean;
+}
 
-export type NumberProblem = 'missing' | 'outOfRange' | 'taken';
+export type NumberErrorCode = 'missing' | 'outOfRange' | 'duplicate';
 
-export interface PlannedPlayer extends ListedPlayer {
-    /** The player of the same name who is already on the team. */
-    existing?: Player;
+export interface PlannedRow extends PlayerRow {
+    /** The team's player with the same name. */
+    existingPlayer?: Player;
     number?: number;
-    leftOut: boolean;
-    outcome: 'new' | 'updated' | 'unchanged';
-    problem?: NumberProblem;
+    isExcluded: boolean;
+    action: 'create' | 'update' | 'none';
+    numberError?: NumberErrorCode;
 }
 
-/** Pairs rows with teammates by name; namesakes by number first. */
-function pairUp(listed: ListedPlayer[], team: readonly Player[]): Map<ListedPlayer, Player> {
-    const nameKey = (name: string): string => wordKey(name) || name;
-    const pairs = new Map<ListedPlayer, Player>();
-    const free = new Map(
-        [...team]
-            .sort((one, other) => Number(one.archived) - Number(other.archived))
-            .map((player) => [player, nameKey(player.name)])
-    );
-    for (const needsNumber of [true, false]) {
-        for (const row of listed.filter((candidate) => !pairs.has(candidate))) {
-            const key = nameKey(row.fields.name);
-            const [match] =
-                [...free].find(([{ number }, name]) => name === key && (!needsNumber || number === row.fields.number)) ?? [];
-            if (!match) continue;
-            pairs.set(row, match);
-            free.delete(match);
-        }
+const toNameKey = (name: string): string => toKeyword(name) || name;
+
+/** Matches `playerRows` to `teamPlayers` by name. Among equal names, an equal number has priority, then an active player. */
+function matchExistingPlayers(playerRows: PlayerRow[], teamPlayers: readonly Player[]): Map<PlayerRow, Player> {
+    const matches = new Map<PlayerRow, Player>();
+    let unmatched = teamPlayers
+        .map((player) => ({ player, nameKey: toNameKey(player.name) }))
+        .sort((left, right) => Number(left.player.archived) - Number(right.player.archived));
+
+    function matchRow(row: PlayerRow, isAcceptable: (player: Player) => boolean): void {
+        const rowNameKey = toNameKey(row.fields.name);
+        const match = unmatched.find(({ player, nameKey }) => nameKey === rowNameKey && isAcceptable(player));
+        if (!match || matches.has(row)) return;
+        matches.set(row, match.player);
+        unmatched = unmatched.filter((candidate) => candidate !== match);
     }
-    return pairs;
+
+    for (const row of playerRows) matchRow(row, (player) => player.number === row.fields.number);
+    for (const row of playerRows) matchRow(row, () => true);
+    return matches;
 }
 
-function updated(player: Player, fields: ListedFields, number: number): Player {
+function mergeFields(player: Player, fields: PlayerFields, number: number): Player {
     const positions = fields.positions.length > 0 ? fields.positions : player.positions;
     return { ...player, ...fields, name: player.name, positions, number, archived: false };
 }
 
-/** What importing would do to each row. Importing the same rows again changes nobody. */
-export function planImport(listed: ListedPlayer[], team: readonly Player[], edits: ImportEdits): PlannedPlayer[] {
-    const pairs = pairUp(listed, team);
-    const planned = listed.map((row): PlannedPlayer => {
-        const existing = pairs.get(row);
-        const { number: typed, leftOut = false } = edits[row.row] ?? {};
-        const number = typed === undefined ? (row.fields.number ?? existing?.number) : parseJerseyNumber(typed);
-        const isSame =
-            existing && number !== undefined && JSON.stringify(updated(existing, row.fields, number)) === JSON.stringify(existing);
-        const outcome = existing ? 'updated' : 'new';
-        const problem = (typed ?? row.numberAsWritten).trim() ? 'outOfRange' : 'missing';
-        return {
-            ...row,
-            existing,
-            number,
-            leftOut,
-            outcome: isSame ? 'unchanged' : outcome,
-            problem: number === undefined && !leftOut ? problem : undefined,
-        };
-    });
-
-    // Whoever keeps a number has first claim to it, then the rows in order.
-    const claims = planned.filter(
-        ({ existing, number, leftOut }) => !leftOut && (!existing || existing.archived || existing.number !== number)
-    );
-    const worn = new Set(
-        team.filter((player) => !player.archived && !claims.some(({ existing }) => existing === player)).map(({ number }) => number)
-    );
-    for (const claim of claims) {
-        if (claim.number === undefined) continue;
-        if (worn.has(claim.number)) claim.problem = 'taken';
-        worn.add(claim.number);
-    }
-    return planned;
+function getAction(existingPlayer: Player | undefined, fields: PlayerFields, number: number | undefined): PlannedRow['action'] {
+    if (!existingPlayer) return 'create';
+    const isUnchanged = number !== undefined && deepEqual(mergeFields(existingPlayer, fields, number), existingPlayer);
+    return isUnchanged ? 'none' : 'update';
 }
 
-export const isToBeSaved = ({ leftOut, outcome }: PlannedPlayer): boolean => !leftOut && outcome !== 'unchanged';
+function planRow(row: PlayerRow, existingPlayer: Player | undefined, edit: RowEdit = {}): PlannedRow {
+    const { rawNumber = row.rawNumber, isExcluded = false } = edit;
+    const number = edit.rawNumber === undefined ? (row.fields.number ?? existingPlayer?.number) : parseJerseyNumber(rawNumber);
+    const action = getAction(existingPlayer, row.fields, number);
+    const plannedRow: PlannedRow = { ...row, existingPlayer, number, isExcluded, action };
+    if (number === undefined && !isExcluded) plannedRow.numberError = rawNumber.trim() ? 'outOfRange' : 'missing';
+    return plannedRow;
+}
 
-/** The records to save for a plan that has no problems. */
-export function importedPlayers(plan: PlannedPlayer[], teamId: string, newId: () => string): Player[] {
-    return plan.filter(isToBeSaved).flatMap(({ existing, fields, number }) => {
+function isRequestingNumber({ existingPlayer, number, isExcluded }: PlannedRow): boolean {
+    const isKeepingNumber = existingPlayer !== undefined && !existingPlayer.archived && existingPlayer.number === number;
+    return !isExcluded && !isKeepingNumber;
+}
+
+/** A player who keeps a number has priority for it, then `plannedRows` in order. */
+function markDuplicateNumbers(plannedRows: PlannedRow[], teamPlayers: readonly Player[]): void {
+    const requestingRows = plannedRows.filter(isRequestingNumber);
+    const renumberedPlayers = new Set(requestingRows.map((row) => row.existingPlayer));
+    const unaffectedPlayers = teamPlayers.filter((player) => !player.archived && !renumberedPlayers.has(player));
+    const usedNumbers = new Set(unaffectedPlayers.map((player) => player.number));
+    for (const row of requestingRows) {
+        if (row.number === undefined) continue;
+        if (usedNumbers.has(row.number)) row.numberError = 'duplicate';
+        usedNumbers.add(row.number);
+    }
+}
+
+/** Computes the action for each of `playerRows`. `edits` is keyed by `rowIndex`. Importing the same rows again is a no-op. */
+export function planImport(playerRows: PlayerRow[], teamPlayers: readonly Player[], edits: Record<number, RowEdit>): PlannedRow[] {
+    const matches = matchExistingPlayers(playerRows, teamPlayers);
+    const plannedRows = playerRows.map((row) => planRow(row, matches.get(row), edits[row.rowIndex]));
+    markDuplicateNumbers(plannedRows, teamPlayers);
+    return plannedRows;
+}
+
+export const shouldSaveRow = ({ isExcluded, action }: PlannedRow): boolean => !isExcluded && action !== 'none';
+
+/** Builds the records to save. `plannedRows` must have no `numberError`. */
+export function buildImportedPlayers(plannedRows: PlannedRow[], teamId: string, generateId: () => string): Player[] {
+    return plannedRows.filter(shouldSaveRow).flatMap(({ existingPlayer, fields, number }) => {
         if (number === undefined) return [];
-        return existing ? updated(existing, fields, number) : createPlayer({ ...fields, id: newId(), teamId, number });
+        if (existingPlayer) return mergeFields(existingPlayer, fields, number);
+        return createPlayer({ ...fields, id: generateId(), teamId, number });
     });
 }

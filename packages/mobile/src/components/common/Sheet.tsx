@@ -16,26 +16,26 @@ const SLIDE = { duration: 180 };
 export interface SheetProps extends PropsWithChildren {
     title: string;
     subtitle?: string;
-    /** Holds the sheet open over work that must finish first. */
-    locked?: boolean;
+    /** If false, the user cannot close the sheet. Defaults to true. */
+    dismissible?: boolean;
     onClose: () => void;
 }
 
 /** A bottom sheet, open while it is mounted. It is as tall as its content, and scrolls past the window's height. */
-export function Sheet({ title, subtitle, locked, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, subtitle, dismissible = true, onClose, children }: SheetProps): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles();
     const { top, bottom } = useSafeAreaInsets();
     const { width } = useWindowDimensions();
-    const close = (): void => {
-        if (!locked) onClose();
+    const requestClose = (): void => {
+        if (dismissible) onClose();
     };
 
     return (
-        <Overlay label={title} onRequestClose={close}>
-            <Scrim onPress={close} />
+        <Overlay label={title} onRequestClose={requestClose}>
+            <Scrim onPress={requestClose} />
             <BottomSheet
-                enablePanDownToClose={!locked}
+                enablePanDownToClose={dismissible}
                 onClose={onClose}
                 animationConfigs={SLIDE}
                 topInset={top + space.xl}
@@ -58,7 +58,7 @@ export function Sheet({ title, subtitle, locked, onClose, children }: SheetProps
                                 </AppText>
                             ) : null}
                         </View>
-                        <IconButton icon="close" label={t('common.close')} disabled={locked} onPress={close} />
+                        <IconButton icon="close" label={t('common.close')} disabled={!dismissible} onPress={onClose} />
                     </View>
                     <View style={[styles.body, { paddingBottom: bottom + space.lg }]}>{children}</View>
                 </BottomSheetScrollView>

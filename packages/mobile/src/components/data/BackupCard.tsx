@@ -3,29 +3,30 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../hooks/useMessages';
 import { useDateFormat } from '../../i18n/useDateFormat';
-import { measureStorage, saveBackup } from '../../state/backup/thunks';
+import { estimateStorageBytes, saveBackup } from '../../state/backup/thunks';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { AppText, Card, ListRow } from '../common';
 import { RestoreFlow } from './RestoreFlow';
 
-const sizeText = (bytes: number): string => (bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${(bytes / 1e6).toFixed(1)} MB`);
+const formatByteCount = (byteCount: number): string =>
+    byteCount < 1e6 ? `${Math.ceil(byteCount / 1e3)} kB` : `${(byteCount / 1e6).toFixed(1)} MB`;
 
 function StorageRow(): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
-    // A restore, the only change that can happen under this screen, reloads the teams.
+    // A restore replaces `teams`, which triggers a new estimate.
     const teams = useAppSelector((state) => state.teams);
-    const [bytes, setBytes] = useState<number>();
+    const [byteCount, setByteCount] = useState<number>();
 
     useEffect(() => {
-        dispatch(measureStorage()).then(setBytes, () => setBytes(undefined));
+        dispatch(estimateStorageBytes()).then(setByteCount, () => setByteCount(undefined));
     }, [dispatch, teams]);
 
     return (
         <ListRow
             icon="database-outline"
             title={t('data.backup.storage')}
-            trailing={bytes !== undefined && <AppText color="muted">{sizeText(bytes)}</AppText>}
+            trailing={byteCount !== undefined && <AppText color="muted">{formatByteCount(byteCount)}</AppText>}
         />
     );
 }
@@ -34,20 +35,20 @@ export function BackupCard(): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const formatDate = useDateFormat();
-    const showSnack = useSnackbar();
+    const showSnackbar = useSnackbar();
     const lastBackupAt = useAppSelector((state) => state.settings.lastBackupAt);
     const [isSaving, setSaving] = useState(false);
 
-    const save = (): void => {
+    const handleSave = (): void => {
         setSaving(true);
         dispatch(saveBackup())
-            .catch(() => showSnack({ message: t('data.backup.failed') }))
+            .catch(() => showSnackbar({ message: t('data.backup.failed') }))
             .finally(() => setSaving(false));
     };
 
     return (
         <RestoreFlow>
-            {(pick) => (
+            {(pickBackup) => (
                 <Card title={t('data.backup.title')} rows>
                     <ListRow
                         icon="content-save-outline"
@@ -58,9 +59,14 @@ export function BackupCard(): ReactElement {
                                 : t('data.backup.never')
                         }
                         disabled={isSaving}
-                        onPress={save}
+                        onPress={handleSave}
                     />
-                    <ListRow icon="backup-restore" title={t('data.restore.title')} detail={t('data.restore.hint')} onPress={pick} />
+                    <ListRow
+                        icon="backup-restore"
+                        title={t('data.restore.title')}
+                        detail={t('data.restore.hint')}
+                        onPress={pickBackup}
+                    />
                     <StorageRow />
                 </Card>
             )}

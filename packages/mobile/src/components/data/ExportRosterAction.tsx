@@ -1,4 +1,4 @@
-import { rosterCsv } from '@rosinbook/shared/csv';
+import { buildRosterCsv } from '@rosinbook/shared/csv';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveTeam, useTeamSelector } from '../../hooks/useActiveTeam';
@@ -13,6 +13,10 @@ export function ExportRosterAction(): ReactElement | null {
     const shareCsv = useShareCsv();
     if (roster.length === 0) return null;
     return (
-        <AppBarAction icon="export-variant" label={t('data.export.roster')} onPress={() => shareCsv(name, rosterCsv(roster, t))} />
+        <AppBarAction
+            icon="export-variant"
+            label={t('data.export.roster')}
+            onPress={() => shareCsv(name, buildRosterCsv(roster, t))}
+        />
     );
 }

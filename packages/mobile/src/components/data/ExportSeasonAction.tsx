@@ -1,11 +1,11 @@
-import { seasonCsv } from '@rosinbook/shared/csv';
+import { buildStatTableCsv } from '@rosinbook/shared/csv';
 import { BATTING_COLUMNS, PITCHING_COLUMNS, type Season } from '@rosinbook/shared/stats';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveTeam } from '../../hooks/useActiveTeam';
 import { useAppSelector } from '../../state/hooks';
 import { selectSeasonTables } from '../../state/stats/selectors';
-import { ActionSheet, AppBarAction, type IconName, type SheetAction } from '../common';
+import { ActionSheet, AppBarAction } from '../common';
 import { useSeasonPlayers } from '../stats/useSeasonPlayers';
 import { useShareCsv } from './useShareCsv';
 
@@ -13,17 +13,23 @@ export function ExportSeasonAction({ season }: { season: Season }): ReactElement
     const { t } = useTranslation();
     const team = useActiveTeam();
     const { batting, pitching } = useAppSelector((state) => selectSeasonTables(state, team.id, season));
-    const players = useAppSelector((state) => state.players.records);
-    const rowOwner = useSeasonPlayers(season);
+    const playersById = useAppSelector((state) => state.players.records);
+    const getSeasonPlayer = useSeasonPlayers(season);
     const shareCsv = useShareCsv();
     const [isOpen, setOpen] = useState(false);
 
-    const nameOf = (playerId: string): string => players[playerId]?.name ?? rowOwner(playerId).name;
-    const table = (label: string, icon: IconName, write: () => string): SheetAction => ({
-        label,
-        icon,
-        onPress: () => shareCsv(`${season === 'all' ? '' : season} ${label} ${team.name}`, write()),
-    });
+    const title = t('baseball.player');
+    const getPlayerName = (playerId: string): string => playersById[playerId]?.name ?? getSeasonPlayer(playerId).name;
+    const getBaseName = (tableName: string): string => `${season === 'all' ? '' : season} ${tableName} ${team.name}`;
+
+    const exportBatting = (): void => {
+        const csv = buildStatTableCsv({ ...batting, title, columns: BATTING_COLUMNS }, getPlayerName, t);
+        shareCsv(getBaseName(t('baseball.battingTitle')), csv);
+    };
+    const exportPitching = (): void => {
+        const csv = buildStatTableCsv({ ...pitching, title, columns: PITCHING_COLUMNS }, getPlayerName, t);
+        shareCsv(getBaseName(t('baseball.pitchingTitle')), csv);
+    };
 
     return (
         <>
@@ -33,8 +39,8 @@ export function ExportSeasonAction({ season }: { season: Season }): ReactElement
                     title={t('data.export.season')}
                     subtitle={t('data.export.hint')}
                     actions={[
-                        table(t('baseball.battingTitle'), 'baseball-bat', () => seasonCsv(batting, BATTING_COLUMNS, nameOf, t)),
-                        table(t('baseball.pitchingTitle'), 'baseball', () => seasonCsv(pitching, PITCHING_COLUMNS, nameOf, t)),
+                        { label: t('baseball.battingTitle'), icon: 'baseball-bat', onPress: exportBatting },
+                        { label: t('baseball.pitchingTitle'), icon: 'baseball', onPress: exportPitching },
                     ]}
                     onClose={() => setOpen(false)}
                 />

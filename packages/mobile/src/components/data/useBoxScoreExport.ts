@@ -1,4 +1,4 @@
-import { boxScoreCsv } from '@rosinbook/shared/csv';
+import { buildBoxScoreCsv } from '@rosinbook/shared/csv';
 import type { Game } from '@rosinbook/shared/game';
 import { dayOf } from '@rosinbook/shared/time';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,6 @@ export function useBoxScoreExport(game: Game): SheetAction {
     return {
         icon: 'table-arrow-right',
         label: t('data.export.boxScore'),
-        onPress: () => shareCsv(`${dayOf(game.date)} ${game.opponent}`, boxScoreCsv(game, name, t)),
+        onPress: () => shareCsv(`${dayOf(game.date)} ${game.opponent}`, buildBoxScoreCsv(game, name, t)),
     };
 }

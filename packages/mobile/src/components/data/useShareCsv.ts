@@ -3,12 +3,12 @@ import { useSnackbar } from '../../hooks/useMessages';
 import { useServices } from '../../hooks/useServices';
 import { fileName } from '../../services/files/files';
 
-export function useShareCsv(): (title: string, text: string) => void {
+export function useShareCsv(): (baseName: string, text: string) => void {
     const { t } = useTranslation();
     const { files } = useServices();
-    const showSnack = useSnackbar();
-    return (title, text) =>
+    const showSnackbar = useSnackbar();
+    return (baseName, text) =>
         void files
-            .shareText({ name: fileName(title, 'csv'), mimeType: 'text/csv', text })
-            .catch(() => showSnack({ message: t('share.failed') }));
+            .shareText({ name: fileName(baseName, 'csv'), mimeType: 'text/csv', text })
+            .catch(() => showSnackbar({ message: t('share.failed') }));
 }

@@ -1,11 +1,12 @@
 import type { Player } from '@rosinbook/shared/roster';
 import {
-    importedPlayers,
-    isToBeSaved,
-    listPlayers,
+    buildImportedPlayers,
+    extractPlayers,
     planImport,
-    type ImportEdits,
-    type RosterSheet,
+    shouldSaveRow,
+    type ColumnMap,
+    type RosterTable,
+    type RowEdit,
 } from '@rosinbook/shared/rosterImport';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,55 +16,62 @@ import { haptics } from '../../services/haptics';
 import { newId } from '../../services/ids';
 import { selectAllPlayers } from '../../state/players/selectors';
 import { Button, Card, Columns, Footer, ListRow, Notice, ScrollBody } from '../common';
-import { ColumnChoices } from './ColumnChoices';
-import { PlannedRow } from './PlannedRow';
+import { ColumnMapCard } from './ColumnMapCard';
+import { PreviewRow } from './PreviewRow';
 
 interface Props {
-    sheet: RosterSheet;
-    /** With nothing, to start over. */
-    onChange: (sheet?: RosterSheet) => void;
+    initialTable: RosterTable;
+    onCancel: () => void;
     onImport: (players: Player[]) => void;
 }
 
-export function ImportPreview({ sheet, onChange, onImport }: Props): ReactElement {
+export function ImportPreview({ initialTable, onCancel, onImport }: Props): ReactElement {
     const { t } = useTranslation();
     const teamId = useActiveTeam().id;
-    const team = useTeamSelector(selectAllPlayers);
-    const body = useRef<ScrollView>(null);
-    const [edits, setEdits] = useState<ImportEdits>({});
-    const { players, skipped } = useMemo(() => listPlayers(sheet), [sheet]);
-    const plan = planImport(players, team, edits);
-    const problems = plan.filter(({ problem }) => problem).length;
-    const count = plan.filter(isToBeSaved).length;
+    const teamPlayers = useTeamSelector(selectAllPlayers);
+    const scrollViewRef = useRef<ScrollView>(null);
+    const [table, setTable] = useState(initialTable);
+    const [edits, setEdits] = useState<Record<number, RowEdit>>({});
+    const { playerRows, skippedRows } = useMemo(() => extractPlayers(table), [table]);
+    const plannedRows = planImport(playerRows, teamPlayers, edits);
+    const errorCount = plannedRows.filter((row) => row.numberError).length;
+    const importCount = plannedRows.filter(shouldSaveRow).length;
 
-    const changeColumns = (changed: RosterSheet): void => {
-        if (changed.columns.number !== sheet.columns.number) setEdits({});
-        onChange(changed);
+    const editRow = (rowIndex: number, edit: RowEdit): void => {
+        setEdits((previous) => ({ ...previous, [rowIndex]: { ...previous[rowIndex], ...edit } }));
     };
-    const confirm = (): void => {
-        if (problems === 0) return onImport(importedPlayers(plan, teamId, newId));
-        haptics.warn();
-        body.current?.scrollTo({ y: 0 });
+    const changeColumnMap = (columnMap: ColumnMap): void => {
+        if (columnMap.number !== table.columnMap.number) setEdits({});
+        setTable({ ...table, columnMap });
+    };
+    const confirmImport = (): void => {
+        if (errorCount === 0) {
+            onImport(buildImportedPlayers(plannedRows, teamId, newId));
+        } else {
+            haptics.warn();
+            scrollViewRef.current?.scrollTo({ y: 0 });
+        }
     };
 
-    const found = (
-        <Card title={t('data.import.players', { count: plan.length })} rows>
-            {plan.map((planned) => (
-                <PlannedRow
-                    key={`${sheet.columns.number} ${planned.row}`}
-                    planned={planned}
-                    onEdit={(edit) => setEdits((all) => ({ ...all, [planned.row]: { ...all[planned.row], ...edit } }))}
+    const playersColumn = (
+        <Card title={t('data.import.players', { count: plannedRows.length })} rows>
+            {plannedRows.map((row) => (
+                // The number input is uncontrolled, so it must remount when the number column changes.
+                <PreviewRow
+                    key={`${table.columnMap.number} ${row.rowIndex}`}
+                    row={row}
+                    onEdit={(edit) => editRow(row.rowIndex, edit)}
                 />
             ))}
         </Card>
     );
-    const reading = (
+    const detailsColumn = (
         <>
-            <ColumnChoices sheet={sheet} onChange={changeColumns} />
-            {skipped.length > 0 && (
-                <Card title={t('data.import.skipped', { count: skipped.length })} rows>
-                    {skipped.map(({ text, reason }, index) => (
-                        <ListRow key={index} title={text} detail={t(`data.import.reason.${reason}`)} />
+            <ColumnMapCard table={table} onChange={changeColumnMap} />
+            {skippedRows.length > 0 && (
+                <Card title={t('data.import.skipped', { count: skippedRows.length })} rows>
+                    {skippedRows.map(({ text, reason }, index) => (
+                        <ListRow key={index} title={text} detail={t(`data.import.skipReason.${reason}`)} />
                     ))}
                 </Card>
             )}
@@ -72,14 +80,19 @@ export function ImportPreview({ sheet, onChange, onImport }: Props): ReactElemen
 
     return (
         <>
-            <ScrollBody ref={body}>
-                {problems > 0 && <Notice tone="out" message={t('data.import.fixNumbers', { count: problems })} />}
-                {count === 0 && <Notice message={t('data.import.nothingNew')} />}
-                <Columns left={found} right={reading} />
+            <ScrollBody ref={scrollViewRef}>
+                {errorCount > 0 && <Notice tone="out" message={t('data.import.fixNumbers', { count: errorCount })} />}
+                {importCount === 0 && <Notice message={t('data.import.nothingNew')} />}
+                <Columns left={playersColumn} right={detailsColumn} />
             </ScrollBody>
             <Footer>
-                <Button kind="secondary" compact label={t('data.import.startOver')} onPress={() => onChange()} />
-                <Button compact label={t('data.import.confirm', { count })} disabled={count === 0} onPress={confirm} />
+                <Button kind="secondary" compact label={t('data.import.startOver')} onPress={onCancel} />
+                <Button
+                    compact
+                    label={t('data.import.confirm', { count: importCount })}
+                    disabled={importCount === 0}
+                    onPress={confirmImport}
+                />
             </Footer>
         </>
     );

@@ -1,37 +1,40 @@
+import type { ParseResult } from '@rosinbook/shared/parsing';
 import {
     MAX_IMPORT_BYTES,
-    readRosterFile,
-    readRosterText,
-    type ImportRefusal,
-    type RosterSheet,
+    parseRosterFile,
+    parseRosterText,
+    type RosterErrorCode,
+    type RosterTable,
 } from '@rosinbook/shared/rosterImport';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { Button, Card, Footer, ListRow, Notice, ScrollBody, TextField } from '../common';
-import { readPickedFile } from '../data/readPickedFile';
+import { pickAndParseFile, type FileErrorCode } from '../data/pickAndParseFile';
 
 interface Props {
     text: string;
     onChangeText: (text: string) => void;
-    onRead: (sheet: RosterSheet) => void;
+    onParsed: (table: RosterTable) => void;
 }
 
-type Refusal = ImportRefusal | 'unreadable';
+type ErrorCode = RosterErrorCode | FileErrorCode;
 
-export function ImportSource({ text, onChangeText, onRead }: Props): ReactElement {
+export function ImportSource({ text, onChangeText, onParsed }: Props): ReactElement {
     const { t } = useTranslation();
     const { files } = useServices();
     const [initialText] = useState(text);
-    const [refusal, setRefusal] = useState<Refusal>();
+    const [errorCode, setErrorCode] = useState<ErrorCode>();
 
-    const take = (result: RosterSheet | Refusal | undefined): void =>
-        typeof result === 'object' ? onRead(result) : setRefusal(result);
+    const handleResult = (result: ParseResult<RosterTable, ErrorCode> | undefined): void => {
+        setErrorCode(result?.error);
+        if (result?.value) onParsed(result.value);
+    };
 
     return (
         <>
             <ScrollBody narrow>
-                {refusal && <Notice tone="out" message={t(`data.import.refusals.${refusal}`)} />}
+                {errorCode && <Notice tone="out" message={t(`data.import.errors.${errorCode}`)} />}
                 <Card>
                     <TextField
                         label={t('data.import.paste')}
@@ -50,13 +53,13 @@ export function ImportSource({ text, onChangeText, onRead }: Props): ReactElemen
                         title={t('data.import.chooseFile')}
                         detail={t('data.import.fileHint')}
                         chevron
-                        onPress={() => readPickedFile(files, MAX_IMPORT_BYTES, readRosterFile).then(take)}
+                        onPress={() => pickAndParseFile(files, MAX_IMPORT_BYTES, parseRosterFile).then(handleResult)}
                     />
                 </Card>
                 <Notice icon="shield-check-outline" message={t('data.import.privacy')} />
             </ScrollBody>
             <Footer>
-                <Button label={t('data.import.preview')} onPress={() => take(readRosterText(text))} />
+                <Button label={t('data.import.preview')} onPress={() => handleResult(parseRosterText(text))} />
             </Footer>
         </>
     );

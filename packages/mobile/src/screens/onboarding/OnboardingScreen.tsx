@@ -66,7 +66,9 @@ export function OnboardingScreen(): ReactElement {
                         />
                         <Button label={t('onboarding.start')} onPress={submit} />
                         <RestoreFlow>
-                            {(pick) => <Button kind="text" label={t('data.restore.title')} onPress={pick} style={styles.restore} />}
+                            {(pickBackup) => (
+                                <Button kind="text" label={t('data.restore.title')} onPress={pickBackup} style={styles.restore} />
+                            )}
                         </RestoreFlow>
                         <AppText variant="caption" color="muted" align="center">
                             {t('onboarding.privacy')}

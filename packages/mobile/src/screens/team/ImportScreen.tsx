@@ -1,5 +1,5 @@
 import type { Player } from '@rosinbook/shared/roster';
-import type { RosterSheet } from '@rosinbook/shared/rosterImport';
+import type { RosterTable } from '@rosinbook/shared/rosterImport';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppBar, Screen } from '../../components/common';
@@ -15,25 +15,25 @@ import { playersSaved } from '../../state/players/playersSlice';
 export function ImportScreen(): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
-    const showSnack = useSnackbar();
+    const showSnackbar = useSnackbar();
     const { name } = useActiveTeam();
     const [text, setText] = useState('');
-    const [sheet, setSheet] = useState<RosterSheet>();
-    const leave = useDiscardGuard(text !== '' || sheet !== undefined);
+    const [table, setTable] = useState<RosterTable>();
+    const navigateWithoutPrompt = useDiscardGuard(text !== '' || table !== undefined);
 
-    const save = (players: Player[]): void => {
+    const savePlayers = (players: Player[]): void => {
         dispatch(playersSaved(players));
-        showSnack({ message: t('data.import.done', { count: players.length }) });
-        leave(goBack);
+        showSnackbar({ message: t('data.import.done', { count: players.length }) });
+        navigateWithoutPrompt(goBack);
     };
 
     return (
         <Screen>
             <AppBar back title={t('data.import.title')} subtitle={name} />
-            {sheet ? (
-                <ImportPreview sheet={sheet} onChange={setSheet} onImport={save} />
+            {table ? (
+                <ImportPreview initialTable={table} onCancel={() => setTable(undefined)} onImport={savePlayers} />
             ) : (
-                <ImportSource text={text} onChangeText={setText} onRead={setSheet} />
+                <ImportSource text={text} onChangeText={setText} onParsed={setTable} />
             )}
         </Screen>
     );

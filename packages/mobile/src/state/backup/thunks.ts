@@ -1,8 +1,8 @@
 import {
+    getRecordsToRestore,
     planRestore,
-    recordsToRestore,
-    withinTeams,
-    writeBackup,
+    removeOrphans,
+    serializeBackup,
     type Backup,
     type BackupRecords,
     type RestorePlan,
@@ -13,12 +13,12 @@ import { readGames, restoreRecords } from '../persistence/thunks';
 import { settingsChanged } from '../settings/settingsSlice';
 import type { AppThunk } from '../store';
 
-const BASE64_BYTES_PER_CHARACTER = 0.75;
+const BYTES_PER_BASE64_CHARACTER = 0.75;
 
-/** From the store, so that changes which found no room on the device are in it too. */
-const readEverything = (): AppThunk<Promise<BackupRecords>> => async (dispatch, getState) => {
+/** Reads from the store, so the result includes changes whose write to the device failed. */
+const collectRecords = (): AppThunk<Promise<BackupRecords>> => async (dispatch, getState) => {
     const { teams, players, lineups, games, tactics, schedule } = getState();
-    return withinTeams({
+    return removeOrphans({
         team: Object.values(teams.records),
         player: Object.values(players.records),
         lineup: Object.values(lineups.records),
@@ -32,31 +32,31 @@ export const saveBackup =
     (): AppThunk<Promise<void>> =>
     async (dispatch, _getState, { services }) => {
         const now = new Date();
-        const backup: Backup = { savedAt: now.toISOString(), records: await dispatch(readEverything()), photos: {} };
-        for (const { photo } of backup.records.player) {
-            const base64 = photo && (await services.photos.read(photo));
-            if (photo && base64) backup.photos[photo] = base64;
+        const backup: Backup = { savedAt: now.toISOString(), records: await dispatch(collectRecords()), photos: {} };
+        for (const photoName of backup.records.player.flatMap((player) => player.photo ?? [])) {
+            const base64 = await services.photos.read(photoName);
+            if (base64) backup.photos[photoName] = base64;
         }
         await services.files.shareText({
             name: `Rosinbook-${toDay(now)}.json`,
             mimeType: 'application/json',
-            text: writeBackup(backup),
+            text: serializeBackup(backup),
         });
         dispatch(settingsChanged({ lastBackupAt: backup.savedAt }));
     };
 
-export const compareWithDevice =
+export const createRestorePlan =
     (backup: Backup): AppThunk<Promise<RestorePlan>> =>
     async (dispatch) =>
-        planRestore(backup.records, await dispatch(readEverything()));
+        planRestore(backup.records, await dispatch(collectRecords()));
 
-/** With `replace`, records that differ give way to the backup's. If this rejects, nothing has changed. */
+/** Writes `plan.missing`, and `plan.conflicting` if `shouldOverwrite` is true. If the promise rejects, nothing has changed. */
 export const restoreBackup =
-    (backup: Backup, plan: RestorePlan, replace: boolean): AppThunk<Promise<void>> =>
+    (backup: Backup, plan: RestorePlan, shouldOverwrite: boolean): AppThunk<Promise<void>> =>
     async (dispatch, getState, { services: { photos } }) => {
-        const records = recordsToRestore(plan, replace, Object.values(getState().players.records));
-        const present = await photos.names();
-        const newPhotos = Object.entries(backup.photos).filter(([name]) => !present.includes(name));
+        const records = getRecordsToRestore(plan, shouldOverwrite, Object.values(getState().players.records));
+        const existingPhotoNames = await photos.names();
+        const newPhotos = Object.entries(backup.photos).filter(([name]) => !existingPhotoNames.includes(name));
         try {
             for (const [name, base64] of newPhotos) await photos.write(name, base64);
             await dispatch(restoreRecords(records));
@@ -64,16 +64,27 @@ export const restoreBackup =
             for (const [name] of newPhotos) await photos.remove(name);
             throw error;
         }
-        // A published journal can only grow, so a game that was replaced needs a new link.
-        for (const { id } of records.game) if (id in getState().broadcasts.records) dispatch(broadcastDeleted(id));
+
+        // The server's journal is append-only, so an overwritten game needs a new broadcast.
+        for (const game of records.game) {
+            if (game.id in getState().broadcasts.records) dispatch(broadcastDeleted(game.id));
+        }
+        const [firstNewTeam] = plan.missing.team;
+        if (firstNewTeam) dispatch(settingsChanged({ activeTeamId: firstNewTeam.id }));
     };
 
-/** About how many bytes the records and photos take. */
-export const measureStorage =
+/** A read that rejects counts as zero. */
+async function sumTextLengths(reads: Promise<string | null | undefined>[]): Promise<number> {
+    const texts = await Promise.all(reads.map((read) => read.catch(() => '')));
+    return texts.reduce((total, text) => total + (text?.length ?? 0), 0);
+}
+
+export const estimateStorageBytes =
     (): AppThunk<Promise<number>> =>
     async (_dispatch, _getState, { services: { storage, photos } }) => {
-        const lengthOf = async (reads: Promise<string | null | undefined>[]): Promise<number> =>
-            (await Promise.all(reads.map((read) => read.catch(() => '')))).reduce((sum, text) => sum + (text?.length ?? 0), 0);
-        const texts = await lengthOf((await storage.keys()).map((key) => storage.get(key)));
-        return texts + BASE64_BYTES_PER_CHARACTER * (await lengthOf((await photos.names()).map((name) => photos.read(name))));
+        const keys = await storage.keys();
+        const photoNames = await photos.names();
+        const recordLength = await sumTextLengths(keys.map((key) => storage.get(key)));
+        const photoLength = await sumTextLengths(photoNames.map((name) => photos.read(name)));
+        return recordLength + photoLength * BYTES_PER_BASE64_CHARACTER;
     };

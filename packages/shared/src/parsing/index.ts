@@ -1,0 +1,2 @@
+export * from './decodeUtf8';
+export type * from './parseResult';
