@@ -1,7 +1,8 @@
 import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
-const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell has no browser UI to load, so it opens a context faster.
+const COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function chromiumOptions(): LaunchOptions {
     const executablePath =
