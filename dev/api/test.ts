@@ -1,9 +1,9 @@
 import { spawnSync } from 'node:child_process';
-import { databaseUrl, ensureDatabase } from './database';
+import { prepareDevDatabase } from './database';
 
 // The API's tests take their server from DATABASE_URL, whose local default only dev/ knows.
-ensureDatabase().then(
-    () => {
+prepareDevDatabase().then(
+    (databaseUrl) => {
         const env = { ...process.env, DATABASE_URL: databaseUrl };
         process.exitCode = spawnSync('npm test -w @rosinbook/api', { env, shell: true, stdio: 'inherit' }).status ?? 1;
     },

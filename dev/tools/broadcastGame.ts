@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { foldGame, recordEvent } from '@rosinbook/shared/game';
-import { databaseUrl, ensureDatabase } from '../api/database';
+import { prepareDevDatabase } from '../api/database';
 import { startDevApi } from '../api/devApi';
 import { foxesGame } from '../demo/foxesGame';
 import { goLive } from '../api/scriptedCoach';
@@ -17,7 +17,7 @@ const { values } = parseArgs({
 
 /** Serves a simulated game for work on the spectator page: at once up to `inning`, then an entry every `pace` milliseconds. */
 async function broadcastGame(): Promise<void> {
-    await ensureDatabase();
+    const databaseUrl = await prepareDevDatabase();
     const { port } = await startDevApi({ databaseUrl, port: Number(values.port) });
     let game = foxesGame({ homeAway: 'home' });
     const coach = await goLive(`http://127.0.0.1:${port}`, game);
