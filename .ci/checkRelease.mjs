@@ -11,8 +11,7 @@ const EXPECTED_PERMISSIONS = [
     'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
     'VIBRATE',
-    // Photos on Android 12 and older.
-    'READ_EXTERNAL_STORAGE',
+    // Saving to photos on Android 12 and older.
     'WRITE_EXTERNAL_STORAGE',
 ];
 

@@ -6,6 +6,14 @@ import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 
 const ANDROID_STORAGE_MB = 256;
+/** Declared by the project template and by libraries. The system photo picker needs no permission. */
+const UNUSED_ANDROID_PERMISSIONS = [
+    'SYSTEM_ALERT_WINDOW',
+    'READ_EXTERNAL_STORAGE',
+    'READ_MEDIA_VISUAL_USER_SELECTED',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
+];
 
 /** Android caps AsyncStorage at 6 MB unless told otherwise. */
 const withRoomyStorage: ConfigPlugin = (config) =>
@@ -50,14 +58,13 @@ export function appConfig(assets: string): ExpoConfig {
                 monochromeImage: `${assets}/adaptive-icon.png`,
                 backgroundColor: brand.navy,
             },
-            blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_MEDIA_VISUAL_USER_SELECTED'].map(
-                (name) => `android.permission.${name}`
-            ),
+            blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
         },
         web: { output: 'single', favicon: `${assets}/favicon.png`, themeColor: brand.navy },
         plugins: [
             'expo-router',
-            'expo-localization',
+            // On a device with a right-to-left locale, React Native would mirror the field and swap first base with third.
+            ['expo-localization', { supportsRTL: false }],
             ['expo-splash-screen', { image: `${assets}/splash.png`, imageWidth: 160, backgroundColor: brand.navy }],
             ['expo-image-picker', { photosPermission: pick, cameraPermission: false, microphonePermission: false }],
             ['expo-media-library', { photosPermission: pick, savePhotosPermission: save, granularPermissions: [] }],
