@@ -1,8 +1,11 @@
 import { redirectSystemPath } from '@rosinbook/mobile/app/+native-intent';
+import { onWake } from '@rosinbook/mobile/src/services/broadcast/onWake';
 import { createSharingServices } from '@rosinbook/mobile/src/services/createSharingServices';
 import * as Linking from 'expo-linking';
+import * as SecureStore from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { createHash } from 'node:crypto';
+import { AppState } from 'react-native';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({
@@ -21,7 +24,7 @@ jest.mock('expo-crypto', () => {
 jest.mock('expo-secure-store', () => {
     const values = new Map();
     return {
-        getItemAsync: async (key) => values.get(key) ?? null,
+        getItemAsync: jest.fn(async (key) => values.get(key) ?? null),
         setItemAsync: async (key, text) =>
             /^[\w.-]+$/.test(key) ? values.set(key, text) : Promise.reject(new Error('Invalid key')),
         deleteItemAsync: async (key) => values.delete(key),
@@ -66,6 +69,25 @@ test('a link that comes after the prompt said dismiss still signs in, and one wi
     expect(proofs).toHaveLength(1);
 });
 
+test('a double tap opens one prompt, and its response signs in', async () => {
+    const { signIn, proofs } = launchApp();
+    openAuthSessionAsync.mockClear().mockImplementationOnce(async () => ({ type: 'success', url: answer() }));
+    await Promise.all([signIn.prompt(), signIn.prompt()]);
+
+    expect(openAuthSessionAsync).toHaveBeenCalledTimes(1);
+    expect(proofs).toHaveLength(1);
+});
+
+test('the prompt opens again after it failed', async () => {
+    const { signIn, proofs } = launchApp();
+    openAuthSessionAsync.mockRejectedValueOnce(new Error('No browser'));
+    await expect(signIn.prompt()).rejects.toThrow('No browser');
+
+    openAuthSessionAsync.mockImplementationOnce(async () => ({ type: 'success', url: answer() }));
+    await signIn.prompt();
+    expect(proofs).toHaveLength(1);
+});
+
 test('an attempt outlives the app, and its link opens no screen', async () => {
     openAuthSessionAsync.mockResolvedValueOnce({ type: 'dismiss' });
     await launchApp().signIn.prompt();
@@ -77,6 +99,24 @@ test('an attempt outlives the app, and its link opens no screen', async () => {
     expect(redirectSystemPath({ path: answer(), initial: true })).toBe('/');
     expect(redirectSystemPath({ path: answer(), initial: false })).toBeNull();
     expect(redirectSystemPath({ path: 'rosinbook://games', initial: false })).toBe('rosinbook://games');
+});
+
+test('a secret that the keystore cannot decrypt reads as absent', async () => {
+    const { secrets } = createSharingServices('https://live.example.test/');
+    await secrets.set('session', 'token');
+    expect(await secrets.get('session')).toBe('token');
+
+    SecureStore.getItemAsync.mockRejectedValueOnce(new Error('Could not decrypt'));
+    expect(await secrets.get('session')).toBeNull();
+});
+
+test('only a return to the foreground wakes the socket', () => {
+    const listener = jest.fn();
+    const unsubscribe = onWake(listener);
+    const emitAppState = AppState.addEventListener.mock.lastCall[1];
+    for (const state of ['inactive', 'background', 'active']) emitAppState(state);
+    unsubscribe();
+    expect(listener).toHaveBeenCalledTimes(1);
 });
 
 test('a phone puts the session in the handshake’s header', () => {

@@ -29,6 +29,7 @@ export function createGoogleSignIn(apiUrl: string, secrets: Secrets): SignIn {
     const listeners = new Set<(proof: SignInProof) => void>();
     let lastAnswer = Promise.resolve();
     let prepared: Promise<Attempt | undefined> | undefined;
+    let activePrompt: Promise<void> | undefined;
 
     /** Ahead of the tap, so that nothing slow stands between it and the popup. */
     function prepare(): void {
@@ -50,14 +51,20 @@ export function createGoogleSignIn(apiUrl: string, secrets: Secrets): SignIn {
         return lastAnswer;
     }
 
+    async function openPrompt(): Promise<void> {
+        const { secret, nonce, state } = (await prepared) ?? (await newAttempt());
+        prepare();
+        await secrets.set(PENDING_ATTEMPT, `${state} ${secret}`);
+        const startUrl = `${apiUrl}/auth/google/start?nonce=${nonce}&state=${state}`;
+        const result = await openAuthSessionAsync(startUrl, Linking.createURL(SIGN_IN_RETURN_PATH));
+        if (result.type === 'success') await takeAnswer(result.url);
+    }
+
     return {
-        async prompt() {
-            const { secret, nonce, state } = (await prepared) ?? (await newAttempt());
-            prepare();
-            await secrets.set(PENDING_ATTEMPT, `${state} ${secret}`);
-            const start = `${apiUrl}/auth/google/start?nonce=${nonce}&state=${state}`;
-            const result = await openAuthSessionAsync(start, Linking.createURL(SIGN_IN_RETURN_PATH));
-            if (result.type === 'success') await takeAnswer(result.url);
+        prompt() {
+            // A second attempt would overwrite the stored state, and the response to the open prompt would be discarded.
+            activePrompt ??= openPrompt().finally(() => (activePrompt = undefined));
+            return activePrompt;
         },
         onProof(listener) {
             listeners.add(listener);
