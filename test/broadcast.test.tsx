@@ -39,6 +39,14 @@ test('a coach checks the YouTube link, signs in, shares the code and stops', asy
     expect(spectator.game.status).toBe('stopped');
 });
 
+test('the name style is saved as the team’s default', async () => {
+    const { sharing } = fakeSharing();
+    const game = foxesGame();
+    const { store } = await renderApp('/game/hawks/broadcast', { ...testServices({ game: [game] }), sharing });
+    await press('Numbers', 'radio');
+    expect(store.getState().teams.records[game.teamId].broadcastNameStyle).toBe('numbers');
+});
+
 test('with no network, going live says so and can be tried again', async () => {
     const { network, sharing } = fakeSharing();
     await renderApp('/game/hawks/broadcast', { ...testServices({ game: [foxesGame()] }), sharing });

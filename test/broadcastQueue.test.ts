@@ -140,6 +140,12 @@ test('another account cannot carry on a broadcast, and its deletion waits for th
     expect(phone.api.broadcasts.size).toBe(0);
 });
 
+test('one-tap Go Live sends no name for a team whose default is numbers only', async () => {
+    const { phone, spectator } = await livePhone(1, { team: [{ ...FOXES, broadcastNameStyle: 'numbers' }] });
+    expect(spectator.game.details.setup.us.players).toHaveLength(FOXES_PLAYERS.length);
+    expect(phone.network.wire.join('\n')).not.toContain('Mateo');
+});
+
 test('no surname, photo, rating or note is on the wire', async () => {
     const { phone } = await livePhone(1, { player: FOXES_PLAYERS.map((player) => ({ ...player, photo: 'portrait.jpg' })) });
     phone.enter((now) =>

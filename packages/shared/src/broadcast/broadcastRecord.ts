@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { broadcastIdSchema, youtubeIdSchema } from '../protocol';
 import { idSchema, instantSchema } from '../schema';
+import type { Team } from '../team';
 import { NAME_STYLES } from './publicNames';
 
 const seqSchema = z.int().min(0);
@@ -30,4 +31,4 @@ export type BroadcastRecord = z.infer<typeof broadcastRecordSchema>;
 /** What the coach chooses on the share screen. */
 export type BroadcastChoices = Pick<BroadcastRecord, 'names' | 'youtubeId' | 'stoppedAtSeq'>;
 
-export const DEFAULT_CHOICES: BroadcastChoices = { names: 'short' };
+export const getDefaultChoices = (team: Team): BroadcastChoices => ({ names: team.broadcastNameStyle ?? 'short' });

@@ -27,5 +27,6 @@ function firstNameAndInitial(name: string): string {
 export function publicName(name: string, style: NameStyle): string | undefined {
     if (style !== 'short') return style === 'full' ? name : undefined;
     const composed = name.normalize().trim();
-    return isCjkName(composed) ? masked(composed) : firstNameAndInitial(composed);
+    // NFKC maps half-width katakana into the range that isCjkName checks.
+    return isCjkName(composed.normalize('NFKC')) ? masked(composed) : firstNameAndInitial(composed);
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { NAME_STYLES } from '../broadcast';
 import { DEFAULT_GAME_RULES, gameRulesSchema } from '../game';
 import { pitchLimitsSchema } from '../pitching';
 import { idSchema, instantSchema, nameSchema } from '../schema';
@@ -13,6 +14,8 @@ export const teamSchema = z.object({
     rules: gameRulesSchema,
     /** Absent until the team picks an age group. */
     pitchLimits: pitchLimitsSchema.optional(),
+    /** The name style last chosen for a broadcast, which is the default for the team's next one. */
+    broadcastNameStyle: z.enum(NAME_STYLES).optional(),
 });
 
 export type Team = z.infer<typeof teamSchema>;

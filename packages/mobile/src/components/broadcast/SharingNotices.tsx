@@ -31,7 +31,7 @@ export function SharingNotices({ gameId }: { gameId: string }): ReactElement | n
                         phase === 'signIn' && problem === 'signedOut' ? 'broadcast.signIn.again' : `broadcast.problems.${problem}`
                     )}
                 />
-                {phase === 'blocked' && <Button kind="secondary" {...remedy} />}
+                {isSignedIn && phase !== 'off' && <Button kind="secondary" {...remedy} />}
             </>
         );
     }

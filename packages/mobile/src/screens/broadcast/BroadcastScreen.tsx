@@ -1,4 +1,4 @@
-import { DEFAULT_CHOICES, type BroadcastChoices } from '@rosinbook/shared/broadcast';
+import { getDefaultChoices, type BroadcastChoices } from '@rosinbook/shared/broadcast';
 import type { Game } from '@rosinbook/shared/game';
 import { RETENTION_DAYS, type YouTubeProblem } from '@rosinbook/shared/protocol';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
@@ -14,6 +14,7 @@ import { useAsk } from '../../hooks/useMessages';
 import { broadcastChanged, broadcastDeleted } from '../../state/broadcasts/broadcastsSlice';
 import { useGameTeam } from '../../state/games/useGameTeam';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { teamSaved } from '../../state/teams/teamsSlice';
 import { GameRoute } from '../games/GameRoute';
 
 function Broadcast({ game }: { game: Game }): ReactElement {
@@ -21,13 +22,14 @@ function Broadcast({ game }: { game: Game }): ReactElement {
     const dispatch = useAppDispatch();
     const ask = useAsk();
     const { id, opponent, setup } = game;
-    const title = t('broadcast.preview.title', { team: useGameTeam(game).name, opponent });
+    const team = useGameTeam(game);
+    const title = t('broadcast.preview.title', { team: team.name, opponent });
     const record = useAppSelector(({ broadcasts }) => broadcasts.records[id]);
     // The choices are already on their way, so the form steps aside rather than take changes that would be lost.
     const isPublishing =
         useAppSelector(({ broadcasts }) => broadcasts.activity[id]?.publishing || broadcasts.account.busy) && !record;
     const [draft, setDraft] = useState<BroadcastChoices>(
-        record ? { names: record.names, youtubeId: record.youtubeId } : DEFAULT_CHOICES
+        record ? { names: record.names, youtubeId: record.youtubeId } : getDefaultChoices(team)
     );
     const [linkProblem, setLinkProblem] = useState<YouTubeProblem>();
     const body = useRef<ScrollView>(null);
@@ -37,9 +39,10 @@ function Broadcast({ game }: { game: Game }): ReactElement {
         if (linkProblem) body.current?.scrollToEnd();
     }, [linkProblem]);
 
-    function choose(change: Partial<BroadcastChoices>): void {
+    function updateChoices(change: Partial<BroadcastChoices>): void {
         setDraft({ ...draft, ...change });
         dispatch(broadcastChanged({ id, ...change }));
+        if (change.names) dispatch(teamSaved({ ...team, broadcastNameStyle: change.names }));
     }
 
     async function confirmDeletion(): Promise<void> {
@@ -59,7 +62,7 @@ function Broadcast({ game }: { game: Game }): ReactElement {
                 choices={record ?? draft}
                 example={setup.us.players[0]}
                 linkProblem={linkProblem}
-                onChange={choose}
+                onChange={updateChoices}
                 onLinkProblem={setLinkProblem}
             />
             <Notice icon="shield-lock-outline" message={t('broadcast.privacy', { days: RETENTION_DAYS })} />

@@ -1,4 +1,4 @@
-import { DEFAULT_CHOICES, feedOf, type BroadcastChoices } from '@rosinbook/shared/broadcast';
+import { feedOf, getDefaultChoices, type BroadcastChoices } from '@rosinbook/shared/broadcast';
 import type { Language } from '@rosinbook/shared/i18n';
 import { RefusedError } from '@rosinbook/shared/protocol';
 import type { AppThunk } from '../store';
@@ -23,7 +23,7 @@ export const sendDeletions =
 
 /** Gets a game its link. It does nothing for a game that has one, or while signed out. */
 export const goLive =
-    (id: string, language: Language, choices: BroadcastChoices = DEFAULT_CHOICES): AppThunk<Promise<void>> =>
+    (id: string, language: Language, formChoices?: BroadcastChoices): AppThunk<Promise<void>> =>
     async (dispatch, getState, { services: { sharing } }) => {
         const { broadcasts, games, teams, settings } = getState();
         const { token } = broadcasts.account;
@@ -32,6 +32,7 @@ export const goLive =
         const team = game && teams.records[game.teamId];
         if (!sharing || !token || !team || broadcasts.records[id] || broadcasts.activity[id]?.publishing) return;
 
+        const choices = formChoices ?? getDefaultChoices(team);
         dispatch(activityChanged({ id, publishing: true, problem: undefined }));
         try {
             // First, or the server would hand back this game's old link, only to have it deleted.

@@ -14,6 +14,7 @@ test.each([
     ['Eli B.', 'Eli B.'],
     ['Íñigo Álvarez'.normalize('NFD'), 'Íñigo Á.'],
     ['Mateo', 'Mateo'],
+    ['ﾀﾅｶﾊﾙﾄ', 'ﾀ○○○○ﾄ'],
     ['김민준', '김○준'],
     ['김민준'.normalize('NFD'), '김○준'],
     ['이준', '이○'],
