@@ -1,4 +1,4 @@
-import { broadcastIdOf } from '@rosinbook/shared/protocol';
+import { parseBroadcastId } from '@rosinbook/shared/protocol';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { I18nextProvider } from 'react-i18next';
@@ -14,7 +14,7 @@ const RELOAD_AFTER_MS = 3000;
 const container = document.getElementById('root');
 if (!container) throw new Error('The page has no root element.');
 
-const broadcastId = broadcastIdOf(location.pathname);
+const broadcastId = parseBroadcastId(location.pathname);
 // Dialled first, so that the game and the texts load side by side.
 const broadcast = broadcastId && tuneIn(broadcastId);
 

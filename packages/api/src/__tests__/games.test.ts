@@ -109,6 +109,24 @@ test('the page is not indexed, may embed YouTube, and works over plain http', as
     assert.doesNotMatch(headers['content-security-policy'], /upgrade-insecure-requests/);
 });
 
+test('a truncated or malformed link gets the page with status 404', async () => {
+    const api = await serve();
+    for (const path of ['/watch', '/watch/', '/watch/%zz'])
+        await request(api.url)
+            .get(path)
+            .expect(404, /<title>Rosinbook</);
+});
+
+test('a link still opens when a messaging app includes the text after it', async () => {
+    const api = await serve();
+    const { broadcastId } = await publish(api);
+    for (const suffix of ['.', ')', '/', encodeURIComponent('에서')])
+        await request(api.url)
+            .get(`/watch/${broadcastId}${suffix}`)
+            .expect(200, /Riverside Foxes/);
+    await request(api.url).get(`/watch/${broadcastId}x`).expect(404);
+});
+
 test('only the app’s own origin may call from a browser', async () => {
     const api = await serve({ appOrigins: ['https://app.example.test'] });
     const allowed = async (origin) =>

@@ -9,7 +9,7 @@ export const logRequests =
         response.once('finish', () => {
             const route: unknown = request.route?.path;
             const ms = Math.round(performance.now() - startedAt);
-            if (route) log.info({ method: request.method, route, status: response.statusCode, ms }, 'Request');
+            if (route) log.info({ method: request.method, route: String(route), status: response.statusCode, ms }, 'Request');
         });
         next();
     };

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { broadcastIdOf, PAGE_PATH, type BroadcastDetails } from '@rosinbook/shared/protocol';
+import { PAGE_PATH, parseBroadcastId, type BroadcastDetails } from '@rosinbook/shared/protocol';
 import compression from 'compression';
 import express, { Router } from 'express';
 import type { Context } from '../context';
@@ -8,6 +8,8 @@ import { limitRate } from '../middleware/limitRate';
 import { escapedHtml, textsIn } from '../services/html';
 import { describeError } from '../services/logs';
 
+/** No route parameter, so that a truncated or malformed link also gets the page, which explains the error. */
+const LINK_PATH = new RegExp(`^${PAGE_PATH}`);
 const TITLE = /<title>.*?<\/title>/s;
 
 /** Names the teams and no player: messaging apps keep a preview long after the broadcast is deleted. */
@@ -26,9 +28,9 @@ export function pageRoutes({ broadcasts, limits, publicUrl, log }: Context, page
     const router = Router();
     router.use(compression());
 
-    router.get(['/', `${PAGE_PATH}/{*id}`], limitRate(limits.pageRequestsPerMinute), async (request, response) => {
+    router.get(['/', LINK_PATH], limitRate(limits.pageRequestsPerMinute), async (request, response) => {
         let page = await readFile(join(pageDir, 'index.html'), 'utf8');
-        const broadcastId = broadcastIdOf(request.path);
+        const broadcastId = parseBroadcastId(request.path);
         try {
             const details = broadcastId && (await broadcasts.detailsOf(broadcastId));
             if (details) page = page.replace(TITLE, () => linkPreview(details, publicUrl));

@@ -10,9 +10,9 @@ export const BROADCAST_ID = /^[A-Za-z0-9]{22}$/;
 
 export const socketUrl = (apiUrl: string, path: string): string => apiUrl.replace(/^http/, 'ws') + path;
 
-/** The broadcast that a spectator page's path names, if it names one. */
-export function broadcastIdOf(pathname: string): string | undefined {
-    const [, page, id = ''] = pathname.split('/');
+/** Ignores punctuation or non-Latin text after the id, which messaging apps include in a link. */
+export function parseBroadcastId(pathname: string): string | undefined {
+    const [, page, id = ''] = pathname.split(/[^A-Za-z0-9]/);
     return `/${page}` === PAGE_PATH && BROADCAST_ID.test(id) ? id : undefined;
 }
 

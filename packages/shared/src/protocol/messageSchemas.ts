@@ -25,7 +25,7 @@ const counterSchema = z.int32().nonnegative();
 const markSchema = z.string().regex(/^\w{0,32}$/);
 const pingSchema = z.object({ type: z.literal('ping') });
 
-export const broadcastDetailsSchema: z.ZodType<BroadcastDetails> = z.object({
+const broadcastDetailsSchema: z.ZodType<BroadcastDetails> = z.object({
     setup: gameSetupSchema,
     teamName: nameSchema,
     opponent: nameSchema,
