@@ -12,7 +12,7 @@ import {
 import { FOXES } from '../dev/demo/foxes';
 import { foxesGame } from '../dev/demo/foxesGame';
 import { button, expect, tab } from './support/app';
-import { API_URL, headline, notice, plays, switchableSocket, test, VIDEO_ID } from './support/spectator';
+import { API_URL, headline, LANGUAGE_CHUNK_GLOB, notice, plays, switchableSocket, test, VIDEO_ID } from './support/spectator';
 
 const twoRunHomer = (...then) => foxesGame({ keys: ['single', 'homeRun', ...then] });
 
@@ -209,6 +209,14 @@ test.describe('the spectator page', { tag: '@live' }, () => {
         }
         await page.goto(API_URL);
         await expect(headline(page)).toHaveText('Follow a game live');
+    });
+
+    test('the page reloads itself when its language fails to load', async ({ page, watch }) => {
+        await page.route(LANGUAGE_CHUNK_GLOB, (route) => route.abort(), { times: 1 });
+        const failedRequest = page.waitForEvent('requestfailed');
+        await watch(twoRunHomer());
+        expect((await failedRequest).url()).toContain('/assets/page-');
+        await expect(headline(page)).toHaveText('Riverside Foxes 2, Harbor Hawks 0');
     });
 
     test('markup in a name stays text', async ({ page, watch }) => {

@@ -7,6 +7,7 @@ import { APP_URL } from '../../dev/browser/appBuild';
 import { test as base } from './app';
 
 export const API_URL = apiUrlBeside(APP_URL);
+export const LANGUAGE_CHUNK_GLOB = '**/assets/page-*.js';
 export const VIDEO_ID = 'abcdefghijk';
 
 /** "Harbor Hawks 3, Riverside Foxes 5", visitors first. Without a game, the reason why. */

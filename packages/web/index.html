@@ -11,8 +11,14 @@
         <title>Rosinbook</title>
     </head>
     <body>
-        <div id="root"></div>
         <noscript>Turn on JavaScript to follow this game.</noscript>
+        <div id="root">
+            <!-- Shown until the script and a language have loaded, so it has no text. -->
+            <main style="display: grid; place-content: center; justify-items: center; gap: 24px; min-height: 85vh">
+                <img src="/favicon.png" alt="" width="88" height="88" style="border-radius: 20px" />
+                <progress aria-label="Rosinbook" style="accent-color: #f7b032"></progress>
+            </main>
+        </div>
         <script type="module" src="/src/main.tsx"></script>
     </body>
 </html>

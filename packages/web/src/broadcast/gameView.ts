@@ -9,8 +9,7 @@ import {
     type Situation,
 } from '@rosinbook/shared/game';
 import type { BroadcastDetails, BroadcastStatus, WatchedGame } from '@rosinbook/shared/protocol';
-import { shortTeamNames } from '@rosinbook/shared/scoreboard';
-import { brand } from '@rosinbook/shared/theme';
+import { OPPONENT_UNIFORM, shortTeamNames } from '@rosinbook/shared/scoreboard';
 import { tokenColors, type TokenColors } from '@rosinbook/shared/uniform';
 
 export type Phase = 'live' | 'stopped' | 'suspended' | 'final';
@@ -23,8 +22,6 @@ export interface GameView extends Scoresheet, Pick<BroadcastDetails, 'pitchLimit
     log: LogHalf[];
     teams: Record<Side, { name: string; shortName: string; colors: TokenColors }>;
 }
-
-const OPPONENT_COLORS: TokenColors = { fill: brand.navyOutline, text: brand.onNavy };
 
 function phaseOf(state: GameState, status: BroadcastStatus): Phase {
     if (state === 'final' || status === 'ended') return 'final';
@@ -41,7 +38,7 @@ export function viewOf({ details, journal, status }: WatchedGame): GameView {
     const short = shortTeamNames({ us: teamName, them: opponent });
     const teams = {
         us: { name: teamName, shortName: short.us, colors: tokenColors(uniform) },
-        them: { name: opponent, shortName: short.them, colors: OPPONENT_COLORS },
+        them: { name: opponent, shortName: short.them, colors: tokenColors(OPPONENT_UNIFORM) },
     };
     const phase = phaseOf(state, status);
     const inPlay = phase !== 'final' && lineScore({ setup, journal }).current !== undefined;

@@ -165,4 +165,5 @@ export const spectator = {
     upNow: 'At bat: {{name}}',
     upNext: 'Up next: {{name}}',
     firstTurn: 'First time up',
+    close: 'Close',
 };

@@ -168,4 +168,5 @@ export const spectator: Translation<typeof english> = {
     upNow: 'Al bate: {{name}}',
     upNext: 'Próximo: {{name}}',
     firstTurn: 'Primer turno',
+    close: 'Cerrar',
 };

@@ -167,4 +167,5 @@ export const spectator: Translation<typeof english> = {
     upNow: '打席：{{name}}',
     upNext: '次の先頭：{{name}}',
     firstTurn: '第1打席',
+    close: '閉じる',
 };

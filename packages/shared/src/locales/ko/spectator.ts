@@ -167,4 +167,5 @@ export const spectator: Translation<typeof english> = {
     upNow: '타석: {{name}}',
     upNext: '선두 타자: {{name}}',
     firstTurn: '첫 타석',
+    close: '닫기',
 };

@@ -167,4 +167,5 @@ export const spectator: Translation<typeof english> = {
     upNow: '打擊中：{{name}}',
     upNext: '下局首棒：{{name}}',
     firstTurn: '首打席',
+    close: '關閉',
 };

@@ -2,37 +2,43 @@ import styled from '@emotion/styled';
 import { mdiTranslate } from '@mdi/js';
 import { LANGUAGE_NAMES, LANGUAGES, matchLanguage } from '@rosinbook/shared/i18n';
 import { brand, radius, space, TOUCH_TARGET } from '@rosinbook/shared/theme';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { switchLanguage } from '../../i18n/language';
 import { centered, color, media, rem } from '../../styles/theme';
 import { Icon } from '../common';
+import { LanguageError } from './LanguageError';
 
 /** The browser's own picker, unseen over an icon. */
 export function LanguageSwitch(): ReactElement {
     const { t, i18n } = useTranslation();
     const current = matchLanguage([i18n.language]);
+    const [hasLoadError, setHasLoadError] = useState(false);
 
-    function choose(picker: HTMLSelectElement): void {
-        picker.setCustomValidity('');
-        switchLanguage(i18n, matchLanguage([picker.value])).catch(() => {
-            picker.setCustomValidity(t('spectator.languageFailed'));
-            picker.reportValidity();
-        });
+    function selectLanguage(languageTag: string): void {
+        setHasLoadError(false);
+        switchLanguage(i18n, matchLanguage([languageTag])).catch(() => setHasLoadError(true));
     }
 
     return (
-        <Frame>
-            <Icon path={mdiTranslate} size={22} />
-            <Name aria-hidden>{LANGUAGE_NAMES[current]}</Name>
-            <Picker aria-label={t('spectator.language')} value={current} onChange={({ target }) => choose(target)}>
-                {LANGUAGES.map((language) => (
-                    <option key={language} value={language} lang={language}>
-                        {LANGUAGE_NAMES[language]}
-                    </option>
-                ))}
-            </Picker>
-        </Frame>
+        <>
+            <Frame>
+                <Icon path={mdiTranslate} size={22} />
+                <Name aria-hidden>{LANGUAGE_NAMES[current]}</Name>
+                <Picker
+                    aria-label={t('spectator.language')}
+                    value={current}
+                    onChange={({ target }) => selectLanguage(target.value)}
+                >
+                    {LANGUAGES.map((language) => (
+                        <option key={language} value={language} lang={language}>
+                            {LANGUAGE_NAMES[language]}
+                        </option>
+                    ))}
+                </Picker>
+            </Frame>
+            {hasLoadError && <LanguageError onDismiss={() => setHasLoadError(false)} />}
+        </>
     );
 }
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Phase } from '../../broadcast/gameView';
 import type { Outage } from '../../hooks/useOutage';
-import { centered, rem } from '../../styles/theme';
+import { centered, media, rem } from '../../styles/theme';
 
 interface Props {
     phase: Phase;
@@ -23,7 +23,14 @@ export function LivePill({ phase, viewers, outage }: Props): ReactElement {
     );
 }
 
-const Viewers = styled.p({ fontSize: 14, lineHeight: 1.1, textAlign: 'right', wordBreak: 'keep-all', color: brand.onNavyMuted });
+const Viewers = styled.p({
+    fontSize: 14,
+    lineHeight: 1.1,
+    textAlign: 'right',
+    wordBreak: 'keep-all',
+    color: brand.onNavyMuted,
+    [media.tiny]: { fontSize: 12 },
+});
 const Pill = styled.p({
     ...centered,
     flex: 'none',
@@ -36,6 +43,7 @@ const Pill = styled.p({
     letterSpacing: '0.03em',
     textTransform: 'uppercase',
     background: brand.navyGlow,
+    [media.tiny]: { padding: `0 ${space.sm}px`, fontSize: rem(12) },
     '&[data-state=waiting]': { color: brand.navy, background: brand.accent },
     '&[data-state=live]': {
         background: brand.live,

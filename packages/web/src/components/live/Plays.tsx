@@ -1,5 +1,6 @@
 import styled from '@emotion/styled';
-import { awaySide, describeStep, homeSide, playerNames, type LogRow, type PlayTone, type StepWords } from '@rosinbook/shared/game';
+import { awaySide, describeStep, homeSide, playerNames, type LogRow, type StepWords } from '@rosinbook/shared/game';
+import { BADGE_TONES } from '@rosinbook/shared/scoreboard';
 import { radius, toneColors } from '@rosinbook/shared/theme';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,19 +8,13 @@ import type { GameView } from '../../broadcast/gameView';
 import { centered, CJK, color, font, rem } from '../../styles/theme';
 import { Muted, Rows } from '../common';
 
-const BADGE_COLORS: Record<PlayTone, { text: string; fill: string }> = {
-    hit: toneColors(color, 'hit'),
-    out: toneColors(color, 'out'),
-    error: toneColors(color, 'warning'),
-    onBase: toneColors(color, 'primary'),
-    note: { text: color.muted, fill: color.background },
-};
-
-// Takes plain words, so that a pitch redraws one row and not the whole game's.
+// The props are strings, so that memo re-renders only the row that an entry changes.
 const Play = memo(function Play({ badge, tone, title, detail, score }: StepWords & { score?: string }): ReactElement {
+    const badgeTone = BADGE_TONES[tone];
+    const { text, fill } = badgeTone ? toneColors(color, badgeTone) : { text: color.muted, fill: color.background };
     return (
         <li>
-            <Badge aria-hidden style={{ color: BADGE_COLORS[tone].text, background: BADGE_COLORS[tone].fill }}>
+            <Badge aria-hidden style={{ color: text, background: fill }}>
                 {badge}
             </Badge>
             <Words>

@@ -1,4 +1,4 @@
-import { mdiScoreboardOutline, mdiTrophy } from '@mdi/js';
+import { mdiFlagCheckered, mdiTrophy } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GameView } from '../../broadcast/gameView';
@@ -13,7 +13,7 @@ export function Result({ game: { now, teams, phase }, onOpenStats }: { game: Gam
     return (
         <Card>
             <EmptyView
-                icon={isFinal && lead > 0 ? mdiTrophy : mdiScoreboardOutline}
+                icon={isFinal && lead > 0 ? mdiTrophy : mdiFlagCheckered}
                 title={isFinal ? verdict : t('spectator.result.lastOut')}
                 text={t(isFinal ? 'spectator.result.thanks' : 'spectator.result.unconfirmed')}
                 action={{ label: t('spectator.result.boxScore'), onClick: onOpenStats }}
