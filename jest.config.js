@@ -26,6 +26,8 @@ const phone = (platform) => ({
     roots: ['packages/mobile', 'test'],
     testMatch: ['**/*.test.{ts,tsx}'],
     transform: { '\\.mjs$': 'babel-jest' },
+    // The entry that Metro loads. The worklets of the CommonJS build capture all of react-native, which throws in Jest.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
     transformIgnorePatterns,
 });
