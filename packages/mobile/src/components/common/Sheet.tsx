@@ -1,8 +1,8 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, BottomSheetSectionList } from '@gorhom/bottom-sheet';
 import { radius, space } from '@rosinbook/shared/theme';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type SectionListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -21,11 +21,9 @@ export interface SheetProps extends PropsWithChildren {
     onClose: () => void;
 }
 
-/** A bottom sheet, open while it is mounted. It is as tall as its content, and scrolls past the window's height. */
-export function Sheet({ title, subtitle, dismissible = true, onClose, children }: SheetProps): ReactElement {
-    const { t } = useTranslation();
+function SheetFrame({ title, dismissible = true, onClose, children }: SheetProps): ReactElement {
     const styles = useStyles();
-    const { top, bottom } = useSafeAreaInsets();
+    const { top } = useSafeAreaInsets();
     const { width } = useWindowDimensions();
     const requestClose = (): void => {
         if (dismissible) onClose();
@@ -46,24 +44,74 @@ export function Sheet({ title, subtitle, dismissible = true, onClose, children }
                 backgroundComponent={null}
                 style={[styles.sheet, { marginHorizontal: Math.max(0, (width - NARROW_MAX_WIDTH) / 2) }]}
             >
-                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                    <View style={styles.header}>
-                        <View style={styles.titles}>
-                            <AppText variant="title" role="heading" aria-level={2}>
-                                {title}
-                            </AppText>
-                            {subtitle ? (
-                                <AppText variant="caption" color="muted">
-                                    {subtitle}
-                                </AppText>
-                            ) : null}
-                        </View>
-                        <IconButton icon="close" label={t('common.close')} disabled={!dismissible} onPress={onClose} />
-                    </View>
-                    <View style={[styles.body, { paddingBottom: bottom + space.lg }]}>{children}</View>
-                </BottomSheetScrollView>
+                {children}
             </BottomSheet>
         </Overlay>
+    );
+}
+
+function SheetHeader({ title, subtitle, dismissible = true, onClose }: Omit<SheetProps, 'children'>): ReactElement {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    return (
+        <View style={styles.header}>
+            <View style={styles.titles}>
+                <AppText variant="title" role="heading" aria-level={2}>
+                    {title}
+                </AppText>
+                {subtitle ? (
+                    <AppText variant="caption" color="muted">
+                        {subtitle}
+                    </AppText>
+                ) : null}
+            </View>
+            <IconButton icon="close" label={t('common.close')} disabled={!dismissible} onPress={onClose} />
+        </View>
+    );
+}
+
+/** A bottom sheet, open while it is mounted. It is as tall as its content, and scrolls past the window's height. */
+export function Sheet({ children, ...sheet }: SheetProps): ReactElement {
+    const styles = useStyles();
+    const { bottom } = useSafeAreaInsets();
+    return (
+        <SheetFrame {...sheet}>
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <SheetHeader {...sheet} />
+                <View style={[styles.body, { paddingBottom: bottom + space.lg }]}>{children}</View>
+            </BottomSheetScrollView>
+        </SheetFrame>
+    );
+}
+
+type SectionListSheetProps<Item> = Pick<SheetProps, 'title' | 'onClose'> &
+    SectionListProps<Item> & { ListHeaderComponent?: ReactElement };
+
+/** A `Sheet` whose content is a virtualised list. */
+export function SectionListSheet<Item>({
+    title,
+    onClose,
+    ListHeaderComponent,
+    ...list
+}: SectionListSheetProps<Item>): ReactElement {
+    const styles = useStyles();
+    const { bottom } = useSafeAreaInsets();
+    const header = (
+        <>
+            <View style={styles.listHeader}>
+                <SheetHeader title={title} onClose={onClose} />
+            </View>
+            {ListHeaderComponent}
+        </>
+    );
+    return (
+        <SheetFrame title={title} onClose={onClose}>
+            <BottomSheetSectionList
+                {...list}
+                ListHeaderComponent={header}
+                contentContainerStyle={{ paddingHorizontal: space.md, paddingBottom: bottom + space.lg }}
+            />
+        </SheetFrame>
     );
 }
 
@@ -83,5 +131,6 @@ const useStyles = makeStyles((palette) => ({
     },
     header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.sm },
     titles: { flex: 1 },
+    listHeader: { marginHorizontal: -space.md },
     body: { paddingHorizontal: space.md, gap: space.md },
 }));

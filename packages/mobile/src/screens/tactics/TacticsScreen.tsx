@@ -3,9 +3,9 @@ import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { AppBar, AppBarAction, Screen, ScrollBody, Sheet } from '../../components/common';
+import { AppBar, AppBarAction, Screen } from '../../components/common';
 import { BoardStage } from '../../components/tactics/BoardStage';
-import { Playbook } from '../../components/tactics/Playbook';
+import { PlaybookColumn, PlaybookSheet } from '../../components/tactics/Playbook';
 import { SaveButton } from '../../components/tactics/SaveButton';
 import { TacticMenu } from '../../components/tactics/TacticMenu';
 import { ToolDock } from '../../components/tactics/ToolDock';
@@ -82,17 +82,11 @@ export function TacticsScreen(): ReactElement {
                 </View>
                 {hasSideColumn && (
                     <View style={styles.side}>
-                        <ScrollBody>
-                            <Playbook />
-                        </ScrollBody>
+                        <PlaybookColumn />
                     </View>
                 )}
             </View>
-            {browsing && (
-                <Sheet title={t('tactics.plays')} onClose={stopBrowsing}>
-                    <Playbook onOpened={stopBrowsing} />
-                </Sheet>
-            )}
+            {browsing && <PlaybookSheet onClose={stopBrowsing} />}
         </Screen>
     );
 }

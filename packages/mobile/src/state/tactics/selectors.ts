@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { emptyHistory } from '@rosinbook/shared/history';
 import { createTactic, isBlank, type Board, type Tactic } from '@rosinbook/shared/tactics';
+import { compareCodeUnits, compareNames } from '@rosinbook/shared/sorting';
 import { teamRecordsSelector } from '../records';
 import type { RootState } from '../rootReducer';
 
@@ -11,14 +12,14 @@ const BLANK = createTactic(NOT_STORED);
 
 const selectLatestFirst = teamRecordsSelector(
     (state) => state.tactics.records,
-    (one, other) => other.updatedAt.localeCompare(one.updatedAt)
+    (first, second) => compareCodeUnits(second.updatedAt, first.updatedAt)
 );
 
 /** By name, so that a list does not shuffle as plays are opened. Drawings with no name yet come first. */
 export const selectPlaybook = createSelector([selectLatestFirst], (tactics) =>
     tactics
         .filter((tactic) => !isBlank(tactic))
-        .sort((one, other) => (one.name ?? '').localeCompare(other.name ?? '') || one.id.localeCompare(other.id))
+        .sort((first, second) => compareNames(first.name ?? '', second.name ?? '') || compareCodeUnits(first.id, second.id))
 );
 
 function selectOpenTactic(state: RootState, teamId: string): Tactic {
