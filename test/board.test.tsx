@@ -1,3 +1,4 @@
+import { FIELD_VIEWS, frameField } from '@rosinbook/shared/field';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -41,6 +42,21 @@ test('a drag draws an arrow that can be saved, and one that the system interrupt
             ],
         },
     ]);
+});
+
+test('a cone dragged past the edge of the infield view stops at that edge', async () => {
+    const { store } = await renderApp('/tactics');
+    await layOut(screen.getByTestId('board-stage'), 424, 700);
+    press('switch', 'Infield');
+    press('radio', 'Cone');
+    await act(async () => undefined);
+
+    await swipe({ x: 200, y: 200 }, { x: -80, y: 200 }, State.END);
+
+    const { offsetX, scale } = frameField('infield', 400, 432);
+    const [cone] = Object.values(store.getState().tactics.records)[0].unsavedStrokes;
+    expect(cone.kind).toBe('cone');
+    expect(cone.points[0].x).toBeCloseTo(-offsetX / scale / FIELD_VIEWS.whole.width);
 });
 
 test('a pattern and a typed colour are saved to the team', async () => {

@@ -60,7 +60,7 @@ export function DrawingSurface({ tactic, tool, color, width, height }: Props): R
         },
         [dispatch, showSnack, t]
     );
-    const [gesture, sketch] = useSketch({ strokes, pen, frame, onDraw });
+    const [gesture, sketch] = useSketch({ strokes, pen, frame, width, height, onDraw });
     const prompt = sketch && nextTapPrompt(sketch);
 
     return (
