@@ -1,6 +1,7 @@
 import type { Game, GameSummary } from '../game';
+import { compareCodeUnits } from '../sorting';
 import { dayOf, type Day, type WallClock } from '../time';
-import { minutesAfter, minutesBetween } from './calendar';
+import { firstOfMonth, minutesAfter, minutesBetween } from './calendar';
 import type { ScheduleEvent } from './scheduleEvent';
 
 export type AgendaGame = GameSummary | Pick<Game, 'id' | 'teamId' | 'opponent' | 'date' | 'homeAway' | 'state'>;
@@ -63,11 +64,21 @@ export function agendaOf(events: readonly ScheduleEvent[], games: readonly Agend
         ...games
             .filter((game) => !scheduled.has(game))
             .map((game) => withGame({ id: game.id, teamId: game.teamId, kind: 'game', start: game.date }, game)),
-    ].sort(({ event: one }, { event: other }) => Number(one.start > other.start) - Number(one.start < other.start));
+    ].sort((first, second) => compareCodeUnits(first.event.start, second.event.start));
 }
 
 export const entriesOn = (agenda: readonly AgendaEntry[], day: Day): AgendaEntry[] =>
     agenda.filter(({ event }) => event.start.startsWith(day));
+
+/** The events that start in `month`, which is the first day of a month. A day without events has no key. */
+export function groupMonthByDay(agenda: readonly AgendaEntry[], month: Day): Map<Day, ScheduleEvent[]> {
+    const eventsByDay = new Map<Day, ScheduleEvent[]>();
+    for (const { event } of agenda) {
+        const day = dayOf(event.start);
+        if (firstOfMonth(day) === month) eventsByDay.set(day, [...(eventsByDay.get(day) ?? []), event]);
+    }
+    return eventsByDay;
+}
 
 export const entriesFrom = (agenda: readonly AgendaEntry[], today: Day): AgendaEntry[] =>
     agenda.filter(({ event, game }) => event.start >= today && game?.state !== 'final');

@@ -22,7 +22,7 @@ export function ChoiceGrid<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
+    grid: { flexGrow: 1, alignContent: 'stretch', flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
     cell: { padding: 2 },
-    chip: { paddingHorizontal: 0 },
+    chip: { flexGrow: 1, paddingHorizontal: 0 },
 });

@@ -73,5 +73,5 @@ export function DateTimeField({ value, onChange, ...field }: Props<WallClock>): 
 const styles = StyleSheet.create({
     boxes: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
     // Room for six weeks, so that the arrows stay under the thumb from month to month.
-    calendar: { minHeight: 352 },
+    calendar: { minHeight: 340 },
 });

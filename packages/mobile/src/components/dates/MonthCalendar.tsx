@@ -3,9 +3,10 @@ import { space, TOUCH_TARGET } from '@rosinbook/shared/theme';
 import { seasonOf, type Day } from '@rosinbook/shared/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useDateFormat } from '../../i18n/useDateFormat';
 import { useLanguage } from '../../i18n/useLanguage';
+import { makeStyles } from '../../styles/theme';
 import { AppText, Icon, IconButton, Touchable } from '../common';
 import { DayCell, type DayMarks } from './DayCell';
 import { MonthGrid } from './MonthGrid';
@@ -15,12 +16,18 @@ interface Props {
     /** The first day of the month on show. */
     month: Day;
     selected: Day;
-    marksOf?: (day: Day) => DayMarks | undefined;
+    marksByDay?: ReadonlyMap<Day, DayMarks>;
+    /** Leaves room for two lines of text under each day number. */
+    hasTallCells?: boolean;
     onMonthChange: (month: Day) => void;
     onSelect: (day: Day) => void;
 }
 
-function Weeks({ month, selected, marksOf, onSelect }: Props): ReactElement {
+// Spanish month names are lower case.
+const capitalizeFirstLetter = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+function Weeks({ month, selected, marksByDay, hasTallCells, onSelect }: Props): ReactElement {
+    const styles = useStyles();
     const formatDate = useDateFormat();
     const today = useToday();
     const weeks = weeksOfMonth(month, useLanguage() === 'es' ? 1 : 0);
@@ -41,7 +48,7 @@ function Weeks({ month, selected, marksOf, onSelect }: Props): ReactElement {
                 ))}
             </View>
             {weeks.map((week) => (
-                <View key={week[0]} style={styles.row}>
+                <View key={week[0]} style={[styles.row, styles.grow, hasTallCells && styles.tallWeek]}>
                     {week.map((day) =>
                         firstOfMonth(day) === month ? (
                             <DayCell
@@ -49,7 +56,8 @@ function Weeks({ month, selected, marksOf, onSelect }: Props): ReactElement {
                                 day={day}
                                 isSelected={day === selected}
                                 isToday={day === today}
-                                marks={marksOf?.(day)}
+                                isCentered={!marksByDay}
+                                marks={marksByDay?.get(day)}
                                 onPress={onSelect}
                             />
                         ) : (
@@ -65,6 +73,7 @@ function Weeks({ month, selected, marksOf, onSelect }: Props): ReactElement {
 /** A month of days. Its title opens the year, for a longer jump. */
 export function MonthCalendar(props: Props): ReactElement {
     const { t } = useTranslation();
+    const styles = useStyles();
     const formatDate = useDateFormat();
     const [unit, setUnit] = useState<'month' | 'year'>('month');
     const { month, onMonthChange } = props;
@@ -77,11 +86,11 @@ export function MonthCalendar(props: Props): ReactElement {
     };
 
     return (
-        <View>
+        <View style={styles.grow}>
             <View style={styles.row}>
                 <Touchable aria-expanded={showsYear} onPress={() => setUnit(showsYear ? 'month' : 'year')} style={styles.title}>
                     <AppText variant="heading" aria-live="polite" maxFontSizeMultiplier={1.2}>
-                        {showsYear ? seasonOf(month) : formatDate(month, 'monthAndYear')}
+                        {showsYear ? seasonOf(month) : capitalizeFirstLetter(formatDate(month, 'monthAndYear'))}
                     </AppText>
                     <Icon name={showsYear ? 'menu-up' : 'menu-down'} color="muted" />
                 </Touchable>
@@ -107,11 +116,13 @@ export function MonthCalendar(props: Props): ReactElement {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((palette) => ({
     row: { flexDirection: 'row' },
+    tallWeek: { minHeight: 88, borderTopWidth: 1, borderTopColor: palette.hairline },
     fill: { flex: 1 },
     title: { flex: 1, minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', paddingLeft: space.md },
-    weeks: { paddingBottom: space.xs },
+    grow: { flexGrow: 1 },
+    weeks: { flexGrow: 1, paddingBottom: space.xs },
     weekday: { flex: 1, paddingVertical: space.xs },
-    months: { padding: space.md, paddingTop: space.xs },
-});
+    months: { flexGrow: 1, padding: space.md, paddingTop: space.xs },
+}));

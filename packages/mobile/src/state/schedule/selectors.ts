@@ -1,11 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { agendaOf, minutesBetween } from '@rosinbook/shared/schedule';
+import { agendaOf } from '@rosinbook/shared/schedule';
+import { compareCodeUnits } from '@rosinbook/shared/sorting';
 import { selectFinalGames, selectUnfinishedGames } from '../games/selectors';
 import { teamRecordsSelector } from '../records';
 
 export const selectEvents = teamRecordsSelector(
     (state) => state.schedule.records,
-    (one, other) => minutesBetween(other.start, one.start)
+    (first, second) => compareCodeUnits(first.start, second.start)
 );
 
 export const selectAgenda = createSelector([selectEvents, selectFinalGames, selectUnfinishedGames], (events, finals, unfinished) =>

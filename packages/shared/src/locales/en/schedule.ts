@@ -24,7 +24,6 @@ export const schedule = {
         training: 'Training',
     },
     upNext: 'Up next',
-    empty: 'Nothing planned yet. Pick a day, then add a game or a training session.',
     nothingThatDay: 'Nothing planned.',
     addEvent: 'Add event',
     editEvent: 'Edit event',
@@ -60,4 +59,6 @@ export const schedule = {
         untilBeforeStart: 'Pick a day on or after the first session.',
         untilTooFar: 'Training can repeat for up to a year.',
     },
+    emptyTitle: 'Nothing planned yet',
+    emptyMessage: 'Pick a day, then add a game or a training session.',
 };

@@ -27,7 +27,6 @@ export const schedule: Translation<typeof english> = {
         training: 'Entrenamiento',
     },
     upNext: 'Próximos eventos',
-    empty: 'Aún no hay planes. Elige un día y agrega un juego o un entrenamiento.',
     nothingThatDay: 'No hay nada planeado.',
     addEvent: 'Agregar evento',
     editEvent: 'Editar evento',
@@ -63,4 +62,6 @@ export const schedule: Translation<typeof english> = {
         untilBeforeStart: 'Elige el día de la primera sesión o uno posterior.',
         untilTooFar: 'Un entrenamiento puede repetirse hasta un año.',
     },
+    emptyTitle: 'Aún no hay planes',
+    emptyMessage: 'Elige un día y agrega un juego o un entrenamiento.',
 };

@@ -27,7 +27,6 @@ export const schedule: Translation<typeof english> = {
         training: '練習',
     },
     upNext: '今後の予定',
-    empty: 'まだ予定がありません。日付を選んで、試合や練習を追加しましょう。',
     nothingThatDay: '予定はありません。',
     addEvent: '予定を追加',
     editEvent: '予定を編集',
@@ -59,4 +58,6 @@ export const schedule: Translation<typeof english> = {
         untilBeforeStart: '初回以降の日付を選んでください。',
         untilTooFar: 'くり返しは最長1年です。',
     },
+    emptyTitle: 'まだ予定がありません',
+    emptyMessage: '日付を選んで、試合や練習を追加しましょう。',
 };

@@ -27,7 +27,6 @@ export const schedule: Translation<typeof english> = {
         training: '훈련',
     },
     upNext: '다가오는 일정',
-    empty: '아직 일정이 없습니다. 날짜를 고르고 경기나 훈련을 추가하세요.',
     nothingThatDay: '일정이 없습니다.',
     addEvent: '일정 추가',
     editEvent: '일정 수정',
@@ -59,4 +58,6 @@ export const schedule: Translation<typeof english> = {
         untilBeforeStart: '첫 훈련일 또는 그 이후 날짜를 고르세요.',
         untilTooFar: '훈련은 최대 1년까지 반복할 수 있습니다.',
     },
+    emptyTitle: '아직 일정이 없습니다',
+    emptyMessage: '날짜를 고르고 경기나 훈련을 추가하세요.',
 };

@@ -27,7 +27,6 @@ export const schedule: Translation<typeof english> = {
         training: '練習',
     },
     upNext: '接下來的行程',
-    empty: '還沒有行程。選一天，再新增比賽或練習。',
     nothingThatDay: '沒有行程。',
     addEvent: '新增行程',
     editEvent: '編輯行程',
@@ -59,4 +58,6 @@ export const schedule: Translation<typeof english> = {
         untilBeforeStart: '請選第一次練習當天或之後的日期。',
         untilTooFar: '練習最多可重複一年。',
     },
+    emptyTitle: '還沒有行程',
+    emptyMessage: '選一天，再新增比賽或練習。',
 };

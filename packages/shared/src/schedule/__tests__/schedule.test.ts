@@ -4,6 +4,7 @@ import {
     eventFormOf,
     eventFormSchema,
     eventsFromForm,
+    groupMonthByDay,
     laterSessions,
     scheduleEventSchema,
     weeksOfMonth,
@@ -121,6 +122,15 @@ describe('the event form', () => {
 
     test('an opponent left behind in a hidden field does not block a training', () => {
         expect(problems({ opponent: 'x'.repeat(61) })).toBeUndefined();
+    });
+});
+
+test('groupMonthByDay keeps the events of one month, by start day', () => {
+    const starts = ['2027-03-31T23:30', '2027-04-03T10:00', '2027-04-03T13:00', '2027-04-30T23:30', '2028-04-03T10:00'];
+    const events = starts.map((start) => event(start, start));
+    expect(Object.fromEntries(groupMonthByDay(agendaOf(events, []), '2027-04-01'))).toEqual({
+        '2027-04-03': [events[1], events[2]],
+        '2027-04-30': [events[3]],
     });
 });
 
