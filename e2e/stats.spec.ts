@@ -1,9 +1,7 @@
-import { createGame, ratePlayer } from '@rosinbook/shared/game';
-import { autoLineup, createLineup } from '@rosinbook/shared/lineup';
-import { createPlayer } from '@rosinbook/shared/roster';
-import { FOXES, FOXES_PLAYERS } from '../dev/demo/foxes';
+import { ratePlayer } from '@rosinbook/shared/game';
+import { FOXES_PLAYERS } from '../dev/demo/foxes';
+import { createLargeRoster } from '../dev/demo/largeRoster';
 import { scriptedGame } from '../dev/demo/scriptedGame';
-import { simulateGame } from '../dev/demo/simulateGame';
 import { button, expect, openApp, radio, shown, test } from './support/app';
 import { figure, readRow, table } from './support/season';
 
@@ -72,25 +70,8 @@ test('Stats opens on the latest season, keeps an archived player, and leads to e
 });
 
 test('forty players at 320 px: the names stay put, and a dash sorts last both ways @season', async ({ page }) => {
-    const player = Array.from({ length: 40 }, (_, number) =>
-        createPlayer({ id: `p${number}`, teamId: FOXES.id, name: `Alex Montgomery-${number}`, number })
-    );
-    const lineup = autoLineup(
-        createLineup({ id: 'all', teamId: FOXES.id, name: 'All', updatedAt: FOXES.createdAt, orderMode: 'everyone' }),
-        player
-    );
-    const details = {
-        id: 'big',
-        teamId: FOXES.id,
-        opponent: 'Owls',
-        date: '2026-04-04T10:00',
-        rules: { ...FOXES.rules, innings: 3 },
-    };
     await page.setViewportSize({ width: 320, height: 568 });
-    await openApp(page, '/stats', {
-        player,
-        game: [simulateGame(createGame({ ...details, homeAway: 'away', lineup, players: player }), { seed: 1 })],
-    });
+    await openApp(page, '/stats', createLargeRoster());
 
     const batting = table(page, 'Batting');
     const rows = batting.getByRole('row').filter({ hasText: 'Montgomery' });
@@ -107,4 +88,14 @@ test('forty players at 320 px: the names stay put, and a dash sorts last both wa
     await expect(page.getByText('Slugging: total bases ÷ at-bats')).toBeVisible();
     expect((await rows.first().getByRole('rowheader').boundingBox()).x).toBeGreaterThan(0);
     expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
+});
+
+test('the name column sorts in both directions @season', async ({ page }) => {
+    await openApp(page, '/stats', { game: [scriptedGame('first', '2026-04-04T10:00', { ortiz: ['single'] })] });
+    const batting = table(page, 'Batting');
+
+    for (const expectedFirstName of ['Brooks', 'Walsh']) {
+        await button(batting, 'Player').click();
+        await expect(batting.getByRole('rowheader').first()).toHaveText(expectedFirstName);
+    }
 });

@@ -8,7 +8,8 @@ export async function readRow(page: Page, tableName: string, name: string) {
     const rows = table(page, tableName).getByRole('row');
     const row = rows.filter({ has: page.getByRole('rowheader', { name, exact: true }) });
     await row.waitFor();
-    const [heads, cells] = [await rows.first().getByRole('button').allInnerTexts(), await row.getByRole('cell').allInnerTexts()];
+    const heads = (await rows.first().getByRole('columnheader').allInnerTexts()).slice(1);
+    const cells = await row.getByRole('cell').allInnerTexts();
     return Object.fromEntries(heads.map((head, index) => [head.split('\n')[0], cells[index]]));
 }
 

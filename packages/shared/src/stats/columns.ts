@@ -14,7 +14,8 @@ export interface StatColumn<Line> {
 
 /** `g` is games played. One game's line has none. */
 export type BattingTotals = BattingLine & { g?: number };
-export type PitchingTotals = PitchingLine & { g?: number };
+/** `atLeast` is set if `pitches` is a lower bound, because some pitches were not recorded. */
+export type PitchingTotals = PitchingLine & { g?: number; atLeast?: boolean };
 
 type Figure<Line> = Pick<StatColumn<Line>, 'value' | 'text' | 'lowerIsBetter'>;
 
@@ -58,7 +59,7 @@ const PITCHING = {
     r: count('r'),
     er: count('er'),
     bb: count('bb'),
-    pitches: count('pitches'),
+    pitches: { ...count('pitches'), text: ({ pitches, atLeast }: PitchingTotals) => (atLeast ? `${pitches}+` : String(pitches)) },
 };
 
 type BattingStat = keyof typeof BATTING;

@@ -1,4 +1,4 @@
-import { playerGames, sumBatting, sumPitching, type GameSummary, type PlayerGame } from '../game';
+import { playerGames, sumBatting, sumPitching, UNASSIGNED, type GameSummary, type PlayerGame } from '../game';
 import { seasonOf } from '../time';
 import type { BattingTotals, PitchingTotals } from './columns';
 import { sumInnings, type InningsLine } from './inningsPlayed';
@@ -54,6 +54,15 @@ function inningsOf(games: PlayerGame[]): InningsLine | undefined {
     return Object.keys(line).length > 0 ? line : undefined;
 }
 
+/** Sets `atLeast` on each line whose pitch count is a lower bound in one of `games`. */
+function flagIncompletePitchCounts(table: SeasonTable<PitchingTotals>, games: readonly GameSummary[]): SeasonTable<PitchingTotals> {
+    const incompleteWorkloads = games.flatMap(({ workloads }) => workloads).filter(({ atLeast }) => atLeast);
+    // UNASSIGNED has no workloads, so its count cannot be shown to be exact.
+    const playerIds = new Set([UNASSIGNED, ...incompleteWorkloads.map(({ playerId }) => playerId)]);
+    const rows = table.rows.map(({ playerId, line }) => ({ playerId, line: { ...line, atLeast: playerIds.has(playerId) } }));
+    return { rows, total: { ...table.total, atLeast: rows.some(({ line }) => line.atLeast) } };
+}
+
 export function seasonTables(games: readonly GameSummary[]): SeasonTables {
     const players = gamesByPlayer(games);
     const scoredGames = games.filter(({ scoreOnly }) => !scoreOnly).length;
@@ -66,9 +75,10 @@ export function seasonTables(games: readonly GameSummary[]): SeasonTables {
         return { rows, total: sum(rows.map(({ line }) => line)) };
     }
 
+    const pitching = table(pitchingOf, (lines) => ({ ...sumPitching(lines), g: scoredGames }));
     return {
         batting: table(battingOf, (lines) => ({ ...sumBatting(lines), g: scoredGames })),
-        pitching: table(pitchingOf, (lines) => ({ ...sumPitching(lines), g: scoredGames })),
+        pitching: flagIncompletePitchCounts(pitching, games),
         innings: table(inningsOf, sumInnings),
         scoredGames,
     };

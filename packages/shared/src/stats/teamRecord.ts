@@ -1,7 +1,7 @@
 import type { GameResult, GameSummary, Score, Side } from '../game';
 import { ratio, type Rate } from './rates';
 
-const FORM_LENGTH = 5;
+export const FORM_LENGTH = 5;
 
 export interface TeamRecord {
     wins: number;

@@ -13,13 +13,13 @@ function PairedBars(plot: PlotProps): ReactElement {
     const palette = usePalette();
     const { data, x } = plot;
     const y = scaleLinear([0, Math.max(1, ...data.series.map(highestValue))], [PLOT.bottom, PLOT.top]).nice(4);
-    const barWidth = x.step() * 0.38;
+    const barWidth = x.step() * 0.35;
     return (
         <>
             <Axes {...plot} y={y} ticks={wholeTicks(y)} />
             {data.series.flatMap(({ values }, order) =>
                 values.map((value = 0, index) => {
-                    const left = bandCenter(x, index) + (order === 0 ? -barWidth - 1 : 1);
+                    const left = bandCenter(x, index) + (order === 0 ? -barWidth - 0.5 : 0.5);
                     return (
                         <Fragment key={`${order} ${index}`}>
                             <Rect

@@ -14,4 +14,4 @@ export function FinalScore({ game: { result, us, them } }: { game: GameSummary }
     );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center', gap: space.sm }, score: { minWidth: 38 } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center', gap: space.sm }, score: { minWidth: 46 } });

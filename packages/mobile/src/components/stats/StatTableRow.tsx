@@ -18,10 +18,11 @@ export interface StatRow<Line> {
 interface Props<Line> {
     row: StatRow<Line>;
     layout: TableLayout<Line>;
+    sortedKey?: string;
     isTotal?: boolean;
 }
 
-export function StatTableRow<Line>({ row, layout, isTotal }: Props<Line>): ReactElement {
+export function StatTableRow<Line>({ row, layout, sortedKey, isTotal }: Props<Line>): ReactElement {
     const { t } = useTranslation();
     const styles = useTableStyles();
     const { name, detail, indented, line, onPress } = row;
@@ -54,20 +55,16 @@ export function StatTableRow<Line>({ row, layout, isTotal }: Props<Line>): React
                 )}
             </Animated.View>
             {layout.columns.map(({ key, width, head, text }) => (
-                <View
+                <AppText
                     key={key}
                     role="cell"
-                    style={[styles.cell, !layout.sortedKey && styles.tight, key === layout.sortedKey && styles.sorted, { width }]}
+                    variant={isTotal || key === sortedKey ? 'bodyStrong' : 'body'}
+                    // Native screen readers have no table semantics, so each cell names its column.
+                    aria-label={Platform.OS === 'web' ? undefined : `${head(t)} ${text(line)}`}
+                    style={[styles.cell, layout.isCompact && styles.compactCell, key === sortedKey && styles.sorted, { width }]}
                 >
-                    <AppText
-                        variant={isTotal || key === layout.sortedKey ? 'bodyStrong' : 'body'}
-                        // A phone's screen reader knows no tables, so each figure names its column.
-                        aria-label={Platform.OS === 'web' ? undefined : `${head(t)} ${text(line)}`}
-                        style={styles.figure}
-                    >
-                        {text(line)}
-                    </AppText>
-                </View>
+                    {text(line)}
+                </AppText>
             ))}
         </View>
     );

@@ -17,6 +17,7 @@ import { AppBar, AppBarAction, AppText, Card, Columns, Screen, ScrollBody } from
 import { RestNotice } from '../../components/pitching/RestNotice';
 import { GameLog } from '../../components/player/GameLog';
 import { InningsMap } from '../../components/player/InningsMap';
+import { LastOuting } from '../../components/player/LastOuting';
 import { LineCard } from '../../components/player/LineCard';
 import { PlayerHero } from '../../components/player/PlayerHero';
 import { RatingHistory } from '../../components/player/RatingHistory';
@@ -57,7 +58,11 @@ function PlayerDetail({ player, uniform, firstSeason }: Props): ReactElement {
         <>
             <RatingsCard player={player} uniform={uniform} />
             {batting && <LineCard title={t('baseball.battingTitle')} columns={BATTING_COLUMNS} line={batting} />}
-            {pitching && <LineCard title={t('baseball.pitchingTitle')} columns={PITCHING_COLUMNS} line={pitching} />}
+            {pitching && (
+                <LineCard title={t('baseball.pitchingTitle')} columns={PITCHING_COLUMNS} line={pitching}>
+                    <LastOuting player={player} />
+                </LineCard>
+            )}
         </>
     );
     const history = (

@@ -1,6 +1,7 @@
+import type { GameSummary } from '@rosinbook/shared/game';
 import type { Season } from '@rosinbook/shared/stats';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppBar, Columns, EmptyView, Notice, Screen, ScrollBody } from '../../components/common';
 import { ExportSeasonAction } from '../../components/data/ExportSeasonAction';
@@ -27,6 +28,13 @@ function NoStats(): ReactElement {
     );
 }
 
+/** These charts start below the fold, so they render after the rest of the screen. */
+function TrendCharts({ games, season }: { games: readonly GameSummary[]; season: Season }): ReactElement | null {
+    const isAfterFirstRender = useDeferredValue(true, false);
+    if (!isAfterFirstRender) return null;
+    return <Columns key={season} left={<RunsByInning games={games} />} right={<BattingTrend games={games} />} />;
+}
+
 function SeasonStats({ season }: { season: Season }): ReactElement {
     const { t } = useTranslation();
     const isWide = useWideLayout();
@@ -48,7 +56,7 @@ function SeasonStats({ season }: { season: Season }): ReactElement {
             {isWide ? <Columns left={results} right={leaders} /> : results}
             <PlayerTables tables={tables} season={season} />
             {!isWide && leaders}
-            <Columns key={season} left={<RunsByInning games={games} />} right={<BattingTrend games={games} />} />
+            <TrendCharts games={games} season={season} />
         </ScrollBody>
     );
 }

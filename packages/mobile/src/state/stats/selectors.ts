@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { workloadsOf } from '@rosinbook/shared/game';
 import type { Player } from '@rosinbook/shared/roster';
 import {
     avg,
@@ -11,6 +12,7 @@ import {
     type Season,
     type SeasonTables,
 } from '@rosinbook/shared/stats';
+import { compareCodeUnits } from '@rosinbook/shared/sorting';
 import { selectFinalGames } from '../games/selectors';
 import type { RootState } from '../rootReducer';
 
@@ -44,4 +46,17 @@ export const selectSeasonBenchInnings = createSelector([selectLatestTables], ({ 
 export const selectPlayerGames = createSelector(
     [(state: RootState, { teamId }: Player) => selectFinalGames(state, teamId), (_state: RootState, { id }: Player) => id],
     gamesWith
+);
+
+/** The workloads in which a player pitched, oldest first. Includes unfinished games, since they also count towards rest. */
+export const selectPitchingOutings = createSelector(
+    [selectPlayerGames, (state: RootState) => state.games.records, (_state: RootState, player: Player) => player],
+    (finalGames, gamesById, player) => {
+        const unfinishedGames = Object.values(gamesById).filter(
+            ({ teamId, state }) => teamId === player.teamId && state !== 'final'
+        );
+        return [...finalGames.flatMap(({ workloads }) => workloads), ...unfinishedGames.flatMap((game) => workloadsOf(game))]
+            .filter(({ playerId, total }) => playerId === player.id && total > 0)
+            .sort((first, second) => compareCodeUnits(first.day, second.day));
+    }
 );

@@ -14,4 +14,6 @@ export const player = {
     fieldedOnly: 'Played in the field',
     didNotPlay: 'Did not play',
     showEarlier: 'Show earlier',
+    rested: 'Rested and ready to pitch',
+    lastOuting: 'Last pitched {{day}} · {{pitches}}',
 };

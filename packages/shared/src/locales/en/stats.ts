@@ -30,7 +30,7 @@ export const stats = {
         r: 'Runs allowed',
         er: 'Earned runs',
         bb: 'Walks allowed',
-        pitches: 'Number of pitches',
+        pitches: 'Number of pitches. A + means that some were not recorded',
     },
     season: 'Season',
     allTime: 'All time',
@@ -78,4 +78,5 @@ export const stats = {
     },
     moreColumns: 'More columns',
     firstColumns: 'First columns',
+    sortedByName: 'Sorted by name',
 };

@@ -17,4 +17,6 @@ export const player: Translation<typeof english> = {
     fieldedOnly: 'Jugó a la defensiva',
     didNotPlay: 'No jugó',
     showEarlier: 'Ver anteriores',
+    rested: 'Ya descansó y puede lanzar',
+    lastOuting: 'Última salida: {{day}} · {{pitches}}',
 };

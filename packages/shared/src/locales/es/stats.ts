@@ -33,7 +33,7 @@ export const stats: Translation<typeof english> = {
         r: 'Carreras permitidas',
         er: 'Carreras limpias',
         bb: 'Bases por bolas otorgadas',
-        pitches: 'Número de lanzamientos',
+        pitches: 'Lanzamientos. Un + indica que faltó anotar algunos',
     },
     season: 'Temporada',
     allTime: 'Histórico',
@@ -82,4 +82,5 @@ export const stats: Translation<typeof english> = {
     },
     moreColumns: 'Más columnas',
     firstColumns: 'Primeras columnas',
+    sortedByName: 'En orden alfabético',
 };

@@ -16,4 +16,6 @@ export const player: Translation<typeof english> = {
     fieldedOnly: '守備のみ出場',
     didNotPlay: '出場なし',
     showEarlier: 'さらに表示',
+    rested: '休養十分・登板可',
+    lastOuting: '前回登板 {{day}} · {{pitches}}',
 };

@@ -4,7 +4,7 @@ import type { stats as english } from '../en/stats';
 export const stats: Translation<typeof english> = {
     glossary: '成績の見方',
     batting: {
-        avg: '打率：安打 ÷ 打数',
+        avg: '安打 ÷ 打数',
         hr: '本塁打の数',
         rbi: '打撃で挙げた得点',
         ops: '出塁率 ＋ 長打率',
@@ -33,7 +33,7 @@ export const stats: Translation<typeof english> = {
         r: '与えた得点',
         er: '投手の責任となる失点',
         bb: '与えた四球の数',
-        pitches: '投げた球の数',
+        pitches: '投げた球の数。＋は記録していない投球があることを示します',
     },
     season: 'シーズン',
     allTime: '通算',
@@ -80,4 +80,5 @@ export const stats: Translation<typeof english> = {
     },
     moreColumns: '次の項目を表示',
     firstColumns: '最初の項目に戻る',
+    sortedByName: '名前順',
 };

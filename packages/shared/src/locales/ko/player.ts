@@ -16,4 +16,6 @@ export const player: Translation<typeof english> = {
     fieldedOnly: '수비로 출전',
     didNotPlay: '출전하지 않음',
     showEarlier: '이전 기록 보기',
+    rested: '휴식 완료, 등판 가능',
+    lastOuting: '최근 등판 {{day}} · {{pitches}}',
 };

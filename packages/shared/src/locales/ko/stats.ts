@@ -4,7 +4,7 @@ import type { stats as english } from '../en/stats';
 export const stats: Translation<typeof english> = {
     glossary: '기록 용어 설명',
     batting: {
-        avg: '타율: 안타 ÷ 타수',
+        avg: '안타 ÷ 타수',
         hr: '홈런 수',
         rbi: '타격으로 불러들인 점수',
         ops: '출루율 + 장타율',
@@ -27,13 +27,13 @@ export const stats: Translation<typeof english> = {
         era: '평균자책점: 9이닝당 자책점',
         so: '삼진을 잡은 횟수',
         whip: '이닝당 허용한 볼넷과 안타',
-        ip: '투구 이닝: 5.2는 5이닝과 아웃 2개',
+        ip: '5.2는 5이닝과 아웃 2개',
         g: '등판한 경기 수',
         h: '허용한 안타 수',
         r: '내준 점수',
         er: '투수가 책임지는 실점',
         bb: '허용한 볼넷 수',
-        pitches: '던진 공의 수',
+        pitches: '던진 공의 수. +는 기록되지 않은 투구가 있다는 뜻',
     },
     season: '시즌',
     allTime: '통산',
@@ -80,4 +80,5 @@ export const stats: Translation<typeof english> = {
     },
     moreColumns: '다음 항목 보기',
     firstColumns: '처음 항목 보기',
+    sortedByName: '이름순',
 };

@@ -16,4 +16,6 @@ export const player: Translation<typeof english> = {
     fieldedOnly: '僅上場守備',
     didNotPlay: '未上場',
     showEarlier: '顯示更早的紀錄',
+    rested: '已完成休息，可以投球',
+    lastOuting: '上次登板 {{day}} · {{pitches}}',
 };

@@ -4,7 +4,7 @@ import type { stats as english } from '../en/stats';
 export const stats: Translation<typeof english> = {
     glossary: '數據說明',
     batting: {
-        avg: '打擊率：安打 ÷ 打數',
+        avg: '安打 ÷ 打數',
         hr: '擊出的全壘打數',
         rbi: '靠打擊送回的分數',
         ops: '上壘率 ＋ 長打率',
@@ -27,13 +27,13 @@ export const stats: Translation<typeof english> = {
         era: '每九局的自責分',
         so: '三振打者的次數',
         whip: '每局的保送與被安打數',
-        ip: '投球局數：5.2 是五局又兩個出局數',
+        ip: '5.2 是五局又兩個出局數',
         g: '登板場數',
         h: '被擊出的安打數',
         r: '失掉的分數',
         er: '投手須負責的失分',
         bb: '投出的四壞球保送數',
-        pitches: '投出的球數',
+        pitches: '投出的球數。＋ 表示有未記錄的投球',
     },
     season: '球季',
     allTime: '歷年',
@@ -80,4 +80,5 @@ export const stats: Translation<typeof english> = {
     },
     moreColumns: '更多欄位',
     firstColumns: '回到最前面的欄位',
+    sortedByName: '依姓名排序',
 };
