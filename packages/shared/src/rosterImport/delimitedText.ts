@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { isNameSuffix } from './cells/names';
 import { normalizeCell } from './cells/normalizeCell';
 import { isPositionList } from './cells/positions';
 import { findColumns, mapColumnsByContent } from './columns/mapColumnsByContent';
@@ -29,6 +30,23 @@ function remapRoleColumn(columnMap: ColumnMap, rows: string[][]): ColumnMap {
     return role !== undefined && positionColumns.includes(role) ? { positions: role, ...otherColumns } : columnMap;
 }
 
+/** Joins the cells that an unquoted comma split, as in `Eli Brooks, Jr.` or `SS, 2B`, until `row` has `columnCount` cells. */
+function joinSplitCells(row: string[], columnCount: number, columnMap: ColumnMap): string[] {
+    const cells: string[] = [];
+    let surplusCount = row.length - columnCount;
+    for (const cell of row) {
+        const previousIndex = cells.length - 1;
+        const isContinuation = isNameSuffix(cell) || (previousIndex === columnMap.positions && isPositionList(cell));
+        if (surplusCount > 0 && previousIndex >= 0 && isContinuation) {
+            cells[previousIndex] += `, ${cell}`;
+            surplusCount -= 1;
+        } else {
+            cells.push(cell);
+        }
+    }
+    return cells;
+}
+
 function detectTableWithHeaders(allRows: string[][]): RosterTable | undefined {
     const matchCounts = allRows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row) => countMappedColumns(mapColumnsByHeader(row)));
     const headerIndex = matchCounts.indexOf(Math.max(...matchCounts));
@@ -37,7 +55,7 @@ function detectTableWithHeaders(allRows: string[][]): RosterTable | undefined {
     const isHeaderRow = countNonEmptyCells(headers) >= 2 && (hasNameColumn(columnMap) || countMappedColumns(columnMap) >= 2);
     if (!isHeaderRow) return undefined;
 
-    const rows = allRows.slice(headerIndex + 1);
+    const rows = allRows.slice(headerIndex + 1).map((row) => joinSplitCells(row, headers.length, columnMap));
     if (!hasNameColumn(columnMap)) columnMap.name = mapColumnsByContent(rows).name;
     return { titleRows: allRows.slice(0, headerIndex), headers, rows, columnMap: remapRoleColumn(columnMap, rows) };
 }

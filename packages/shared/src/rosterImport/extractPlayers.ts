@@ -16,16 +16,17 @@ const PLAYER_ROLE_KEYWORDS = toKeywords('p,athlete,participant,j,선수,選手,�
 const PLAYER_ROLE_PATTERN = /player|jugador|captain|capit[aá]n|주장|主将|キャプテン|隊長/i;
 const STAFF_PATTERN =
     /\b(?:coach(?:es)?|manager|staff|parent|guardian|volunteer|scorekeeper|entrenadora?|delegad[oa])\b|감독|코치|학부모|監督|コーチ|保護者|教練|領隊|家長/i;
-const TOTALS_KEYWORDS = toKeywords(
-    'total,totals,team total,team totals,grand total,subtotal,sum,average,glossary,totales,합계,총계,合計,総計,總計'
-);
+const TITLE_PATTERN = /\b(?:roster|line-?up|team|plantilla|alineaci[oó]n|equipo)\b|명단|라인업|名簿|メンバー|名單/i;
+const STAFF_SECTION_KEYWORDS = toKeywords('coaches,staff,coaching staff,entrenadores,cuerpo técnico,코치진,スタッフ,指導者,教練團');
+const PLAYER_SECTION_KEYWORDS = toKeywords('players,jugadores,jugadoras,선수,選手,球員');
+const TOTALS_PATTERN = /^(?:(?:(?:team |grand |sub)?total(?:s|es)?|average|glossary)\b|sum$|합계|총계|合計|総計|總計)/i;
 
 const formatRow = (row: string[]): string => row.filter(Boolean).join(' · ').slice(0, MAX_SKIPPED_TEXT_LENGTH);
 const isPlayerRole = (role: string): boolean => PLAYER_ROLE_KEYWORDS.includes(toKeyword(role)) || PLAYER_ROLE_PATTERN.test(role);
 
 function isTotalsRow(row: string[], name: string): boolean {
     const firstValue = row.find(Boolean) ?? '';
-    return TOTALS_KEYWORDS.includes(toKeyword(firstValue)) || TOTALS_KEYWORDS.includes(toKeyword(name));
+    return [firstValue, name].some((text) => TOTALS_PATTERN.test(text.normalize('NFKC')));
 }
 
 function isSamePlayer(left: PlayerFields, right: PlayerFields): boolean {
@@ -45,20 +46,27 @@ function isStaffRow(row: string[], fields: PlayerFields, columnMap: ColumnMap, h
 export function extractPlayers({ titleRows, headers, rows, columnMap }: RosterTable): ExtractedPlayers {
     const playerRows: PlayerRow[] = [];
     const skippedRows: ExtractedPlayers['skippedRows'] = titleRows.map((row) => ({ text: formatRow(row), reason: 'header' }));
-    const headerKeyword = toKeyword(headers.join());
+    const headerKeywords = [toKeyword(headers.join()), ...STAFF_SECTION_KEYWORDS, ...PLAYER_SECTION_KEYWORDS];
     const hasPlayerRoles = rows.some((row) => isPlayerRole(getCell(row, columnMap.role)));
+    let isStaffSection = false;
 
     function getSkipReason(row: string[], fields: PlayerFields): SkipReason | undefined {
-        if (toKeyword(row.join()) === headerKeyword) return 'header';
+        const hasNumber = fields.number !== undefined;
+        if (headerKeywords.includes(toKeyword(row.join()))) return 'header';
         if (isTotalsRow(row, fields.name)) return 'totals';
-        if (!fields.name || (fields.number === undefined && !isNameLike(fields.name))) return 'noName';
+        if (!hasNumber && TITLE_PATTERN.test(fields.name)) return 'header';
+        if (!fields.name || (!hasNumber && !isNameLike(fields.name))) return 'noName';
         if (fields.name.length > MAX_NAME_LENGTH) return 'nameTooLong';
-        if (isStaffRow(row, fields, columnMap, hasPlayerRoles)) return 'staff';
+        if ((isStaffSection && !hasNumber) || isStaffRow(row, fields, columnMap, hasPlayerRoles)) return 'staff';
         if (playerRows.some((playerRow) => isSamePlayer(playerRow.fields, fields))) return 'duplicate';
         return undefined;
     }
 
     for (const [rowIndex, row] of rows.entries()) {
+        const rowKeyword = toKeyword(row.join());
+        if (STAFF_SECTION_KEYWORDS.includes(rowKeyword)) isStaffSection = true;
+        if (PLAYER_SECTION_KEYWORDS.includes(rowKeyword)) isStaffSection = false;
+
         const playerRow = parsePlayerRow(row, rowIndex, columnMap);
         const reason = getSkipReason(row, playerRow.fields);
         // A staff row is listed by name, without its contact details.

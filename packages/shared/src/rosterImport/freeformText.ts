@@ -1,38 +1,30 @@
 import { isNameLike } from './cells/names';
+import { splitLeadingNumber, splitNumberFromName } from './cells/nameWithNumber';
 import { normalizeCell } from './cells/normalizeCell';
 import { isPositionList } from './cells/positions';
 import { mapColumnsByHeader } from './columns/mapColumnsByHeader';
-import { HEADER_SEARCH_ROW_COUNT, MAX_PARSED_ROW_COUNT } from './limits';
-import { getCell, hasNameColumn, type ColumnMap, type RosterTable } from './rosterTable';
+import { HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, MAX_PARSED_ROW_COUNT } from './limits';
+import { countMappedColumns, getCell, hasNameColumn, type ColumnMap, type RosterTable } from './rosterTable';
 
 const COLUMN_MAP: ColumnMap = { number: 0, name: 1, positions: 2 };
-/** Bounds the backtracking of the patterns below. */
+/** A longer line is not parsed, which bounds the parsing time. */
 const MAX_LINE_LENGTH = 200;
-
-const NUMBER = String.raw`(?:[#＃]\s?|\bno\.?\s?|nº\s?)?([\d０-９]{1,3})[번番號]?`;
-const SEPARATOR = String.raw`[\s.,;:()\-–—．，、：（）]`;
-const CJK_CHARACTER = String.raw`[\u3040-\u9fff\uac00-\ud7af]`;
-const LEADING_NUMBER = new RegExp(`^[(（]?${NUMBER}(?:${SEPARATOR}+|(?=${CJK_CHARACTER}))(.*)$`, 'i');
-const TRAILING_NUMBER = new RegExp(`^(.*?(?:${CJK_CHARACTER}|(?=${SEPARATOR}|#)))${SEPARATOR}*?${NUMBER}[)）]?$`, 'i');
+/** The timestamp and sender that a chat app adds to a copied message. */
+const CHAT_PREFIX = /^\[.*?\] (?:\[.*?\]|.*?:) /;
+/** "SS Ana Diaz" or "P - Ana Diaz". A single letter without a separator is an initial. */
+const LEADING_POSITION = /^([123]B|SS|[LCR]F|DH|[PC](?= ?[-–:] ))[\s:\-–]+(.*)$/;
 /** A comma between players, but not the one in "Al Poe, Jr.". */
 const INLINE_SEPARATOR = /[,;，、](?! ?[JS]r\b)/;
 
-const trimPunctuation = (text: string): string => text.replace(/^[\s,;\-–—*•・]+|[\s,;\-–—，、]+$/g, '');
+const trimPunctuation = (text: string): string => text.replace(/^[\s,;\-–—*•・\p{So}\ufe0f]+|[\s,;\-–—，、]+$/gu, '');
 const stripCsvQuotes = (line: string): string => line.replace(/^"(.*)"[,;]*$/, '$1');
 const hasSeveralDelimiters = (text: string): boolean => text.split(/[,;|]/, 3).length === 3;
 
-function splitLeadingNumber(text: string): { number?: string; remainder: string } {
-    const [, number, remainder = text] = LEADING_NUMBER.exec(text) ?? [];
-    return { number, remainder };
-}
+/** Splits off a leading position code, or else the longest suffix of `text` that is a list of positions. */
+function splitPositions(text: string): { positions: string; remainder: string } {
+    const [, leadingPosition, remainder = ''] = LEADING_POSITION.exec(text) ?? [];
+    if (leadingPosition) return { positions: leadingPosition, remainder };
 
-function splitTrailingNumber(text: string): { number?: string; remainder: string } {
-    const [, remainder = text, number] = TRAILING_NUMBER.exec(text) ?? [];
-    return { number, remainder };
-}
-
-/** Splits off the longest suffix of `text` that is a list of positions. */
-function splitTrailingPositions(text: string): { positions: string; remainder: string } {
     for (const { index } of text.matchAll(/[\s,(（]/g)) {
         const prefix = text.slice(0, index);
         const suffix = text.slice(index);
@@ -49,13 +41,18 @@ function splitTrailingPositions(text: string): { positions: string; remainder: s
 /** Parses a `line` such as "#7 Ana Diaz" or "Wei Chen 13 (3B)" into the cells of `COLUMN_MAP`. */
 function parseLine(line: string): string[] {
     if (line.length > MAX_LINE_LENGTH) return ['', line];
-    const leading = splitLeadingNumber(trimPunctuation(stripCsvQuotes(line)));
-    const { positions, remainder } = splitTrailingPositions(leading.remainder);
-    const trailing = splitTrailingNumber(remainder);
-    const secondLeading = splitLeadingNumber(trailing.remainder);
+    const leading = splitLeadingNumber(trimPunctuation(stripCsvQuotes(line).replace(CHAT_PREFIX, '')));
+    const { positions, remainder } = splitPositions(leading.remainder);
+    const { number, remainder: name } = splitNumberFromName(remainder);
     // In "1. Ana Diaz #7" and "1. #7 Ana Diaz", the leading number is a list index.
-    const number = trailing.number ?? secondLeading.number ?? leading.number ?? '';
-    return [number, trimPunctuation(secondLeading.remainder), positions];
+    return [number ?? leading.number ?? '', trimPunctuation(name), positions];
+}
+
+/** Matches "Players:", and headers that are aligned with spaces. */
+function isHeaderLine(line: string): boolean {
+    const columnMap = mapColumnsByHeader(line.split(' ', MAX_COLUMN_COUNT));
+    const isAlignedHeaderRow = hasNameColumn(columnMap) && countMappedColumns(columnMap) >= 2 && !/\d/.test(line);
+    return isAlignedHeaderRow || hasNameColumn(mapColumnsByHeader([line]));
 }
 
 /** Parses one player per line, or one comma-separated line. Returns undefined if fewer than half of the lines hold a name. */
@@ -65,7 +62,7 @@ export function parseFreeformText(text: string): RosterTable | undefined {
         .split(isInlineList ? INLINE_SEPARATOR : '\n', MAX_PARSED_ROW_COUNT)
         .map(normalizeCell)
         .filter(Boolean);
-    const headerIndex = lines.slice(0, HEADER_SEARCH_ROW_COUNT).findIndex((line) => hasNameColumn(mapColumnsByHeader([line])));
+    const headerIndex = lines.slice(0, HEADER_SEARCH_ROW_COUNT).findIndex(isHeaderLine);
     const titleRows = lines.slice(0, headerIndex + 1).map((line) => [line]);
     const rows = lines.slice(headerIndex + 1).map(parseLine);
 

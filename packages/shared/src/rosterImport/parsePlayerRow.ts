@@ -1,6 +1,7 @@
 import { RATING_KEYS, type Player, type Ratings } from '../roster';
 import { parseHand, splitHands } from './cells/hands';
-import { joinNameCells } from './cells/names';
+import { isNameLike, joinNameCells, normalizeNameOrder } from './cells/names';
+import { splitNumberFromName } from './cells/nameWithNumber';
 import { parseNumberCell } from './cells/numbers';
 import { parsePositions } from './cells/positions';
 import { getCell, type ColumnMap } from './rosterTable';
@@ -23,14 +24,26 @@ function getHandCells(row: string[], columnMap: ColumnMap): { bats: string; thro
     return columnMap.bats === columnMap.throws ? splitHands(bats) : { bats, throws: getCell(row, columnMap.throws) };
 }
 
+/** If the number cell is empty, the name cell can include the number. */
+function getNameAndNumber(row: string[], columnMap: ColumnMap): { name: string; rawNumber: string } {
+    const name = joinNameCells(getCell(row, columnMap.name), getCell(row, columnMap.lastName));
+    const rawNumber = getCell(row, columnMap.number);
+    const { number = '', remainder } = splitNumberFromName(name);
+    return rawNumber === '' && isNameLike(remainder) ? { name: remainder, rawNumber: number } : { name, rawNumber };
+}
+
 export function parsePlayerRow(row: string[], rowIndex: number, columnMap: ColumnMap): PlayerRow {
     const getField = (field: keyof ColumnMap): string => getCell(row, columnMap[field]);
     const { positions, unrecognizedTokens } = parsePositions(`${getField('positions')},${getField('secondaryPositions')}`);
-    const fields: PlayerFields = { name: joinNameCells(getField('name'), getField('lastName')), positions };
+    const { name, rawNumber } = getNameAndNumber(row, columnMap);
+    const isAppExport = columnMap.con !== undefined;
+    const fields: PlayerFields = { name: isAppExport ? name : normalizeNameOrder(name), positions };
 
-    for (const field of ['number', ...RATING_KEYS] as const) {
-        const value = parseNumberCell(getField(field));
-        if (value !== undefined) fields[field] = value;
+    const number = parseNumberCell(rawNumber);
+    if (number !== undefined) fields.number = number;
+    for (const ratingKey of RATING_KEYS) {
+        const rating = parseNumberCell(getField(ratingKey));
+        if (rating !== undefined) fields[ratingKey] = rating;
     }
 
     const handCells = getHandCells(row, columnMap);
@@ -43,5 +56,5 @@ export function parsePlayerRow(row: string[], rowIndex: number, columnMap: Colum
     const barredPositions = parsePositions(getField('barredPositions')).positions.filter((position) => position !== 'DH');
     if (barredPositions.length > 0) fields.barredPositions = barredPositions;
 
-    return { rowIndex, fields, rawNumber: getField('number'), unrecognizedTokens: [...unrecognizedTokens, ...unrecognizedHands] };
+    return { rowIndex, fields, rawNumber, unrecognizedTokens: [...unrecognizedTokens, ...unrecognizedHands] };
 }

@@ -14,6 +14,7 @@ test.each([
         '\ufeffsep=;\r\nOwls 2027;;\r\n;;\r\nNÚMERO;Nombre;Apellidos\r\n7,0; Íker ;Gil Ruiz\r\n',
         ['7 Íker Gil Ruiz'],
     ],
+    ['formatted numbers', 'Name;#\nBo Hart;1,20E+01\nAl Poe;="07"\nIvy Cole;No. 8', ['12 Bo Hart', '7 Al Poe', '8 Ivy Cole']],
     ['spaces around quotes', 'Name, #\n "Bo Hart, Jr." , 3', ['3 Bo Hart, Jr.']],
     ['Japanese', 'No\t背番号\t姓\t名\t守備位置\t投打\n1\t１０\t佐藤\t湊\t投手・外野手\t右投左打', ['10 佐藤 湊 P/LF/CF/RF LR']],
     ['Korean', '배번,성,이름,포지션,투타\n5번,최,도윤,유격수,우투양타', ['5 최도윤 SS SR']],
@@ -31,6 +32,14 @@ test.each([
         'Owls 12U\n- #3 Bo Hart\n2) Ivy Cole #8\nAl Poe - 14 (3B, P)\nSam C\n１８田中 蓮\n김하준 4번 투수',
         ['3 Bo Hart', '8 Ivy Cole', '14 Al Poe 3B/P', '? Sam C', '18 田中 蓮', '4 김하준 P'],
     ],
+    ['a copied message', '[4/3/27, 6:02 PM] Dan: #3 Bo Hart\n⚾ Al Poe 4', ['3 Bo Hart', '4 Al Poe']],
+    ['a list with a title', 'Owls roster\n3 Bo Hart\nAl Poe', ['3 Bo Hart', '? Al Poe']],
+    ['leading positions', 'SS Bo Hart 3\nP - Al Poe\nC J Cole', ['3 Bo Hart SS', '? Al Poe P', '? C J Cole']],
+    ['columns aligned with spaces', 'Number  Name     Pos\n3       Bo Hart  SS', ['3 Bo Hart SS']],
+    ['numbers in the name column', 'Player,Position\n#3 Bo Hart,SS\nAl Poe (4),C', ['3 Bo Hart SS', '4 Al Poe C']],
+    ['unquoted commas', 'Name,Pos,#\nAl Poe, Jr.,1B,4\nBo Hart,SS, 2B,3', ['4 Al Poe, Jr. 1B', '3 Bo Hart SS/2B']],
+    ['a section of coaches', '#,Name\nCoaches\n,Dan Lee\nPlayers\n,Bo Hart', ['? Bo Hart']],
+    ['last names first', 'Name,#\n"Hart, Bo",3\n"Poe, Al, Jr.",4', ['3 Bo Hart', '4 Al Poe, Jr.']],
     ['one line', '3 Bo Hart, 8 Ivy Cole, Al Poe', ['3 Bo Hart', '8 Ivy Cole', '? Al Poe']],
 ])('parses %s', (_description, text, expectedPlayers) => {
     expect(extractFromText(text).playerRows.map(formatPlayerRow)).toEqual(expectedPlayers);
@@ -43,6 +52,7 @@ test.each([
     ['noName', ',5,'],
     ['nameTooLong', `${'A'.repeat(61)},5,`],
     ['totals', 'Total,3,'],
+    ['totals', 'Total players: 1'],
 ])('skips a row with the reason "%s"', (expectedReason, row) => {
     const { skippedRows } = extractFromText(`Name,#,Type\nBo Hart,3,Player\n${row}`);
     expect(skippedRows.map(({ reason }) => reason)).toEqual([expectedReason]);

@@ -2,6 +2,8 @@ import { isCjkName } from '../../roster';
 
 const HANGUL = /[\uac00-\ud7af]/;
 
+export const isNameSuffix = (text: string): boolean => /^(?:[JS]r\.?|III?|IV)$/i.test(text);
+
 /** True if `text` has letters, and none of the digits or symbols of a title, date or e-mail address. */
 export function isNameLike(text: string): boolean {
     return /\p{L}/u.test(text) && !/[\d@:#=!?/]/.test(text.normalize('NFKC'));
@@ -11,6 +13,13 @@ export function isNameLike(text: string): boolean {
 function includesLastName(name: string, lastName: string): boolean {
     if (name === lastName) return false;
     return isCjkName(lastName) ? name.length > 2 && name.startsWith(lastName) : name.endsWith(` ${lastName}`);
+}
+
+/** Converts "Ortiz, Mateo" to "Mateo Ortiz", the order that labels and shortened public names require. */
+export function normalizeNameOrder(name: string): string {
+    const [lastName = '', firstName, ...suffixes] = name.split(/, ?/);
+    if (!firstName || isNameSuffix(firstName) || !suffixes.every(isNameSuffix)) return name;
+    return [joinNameCells(firstName, lastName), ...suffixes].join(', ');
 }
 
 export function joinNameCells(name: string, lastName: string): string {
