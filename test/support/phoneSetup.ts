@@ -11,3 +11,10 @@ jest.mock('expo-crypto', () => ({
     ...jest.requireActual('expo-crypto'),
     getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes),
 }));
+
+// The test renderer has no native node handles, which the bottom sheet and Reanimated report on each mount.
+const MISSING_NODE_HANDLE_WARNING = /scrollable node handle id|animatedRef is not initialized in useScrollOffset/;
+const originalWarn = console.warn;
+console.warn = (...args) => {
+    if (!MISSING_NODE_HANDLE_WARNING.test(args[0])) originalWarn(...args);
+};
