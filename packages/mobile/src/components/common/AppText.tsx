@@ -25,6 +25,7 @@ export function AppText({ variant = 'body', color = 'text', align, style, ...pro
     return (
         <Text
             maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            lineBreakStrategyIOS="hangul-word"
             style={[typography[variant], { color: useColor(color), textAlign: align }, style]}
             {...props}
         />

@@ -63,7 +63,17 @@ export interface ChoiceProps<Value> {
     onChange: (value: Value) => void;
 }
 
-export function ChoiceChips<Value extends string | number>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
+interface ChoiceChipsProps<Value> extends ChoiceProps<Value> {
+    chipStyle?: StyleProp<ViewStyle>;
+}
+
+export function ChoiceChips<Value extends string | number>({
+    label,
+    options,
+    value,
+    onChange,
+    chipStyle,
+}: ChoiceChipsProps<Value>): ReactElement {
     return (
         <ChipRow label={label} exclusive>
             {options.map((option) => (
@@ -74,6 +84,7 @@ export function ChoiceChips<Value extends string | number>({ label, options, val
                     accessibilityLabel={option.accessibilityLabel}
                     selected={option.value === value}
                     onPress={() => onChange(option.value)}
+                    style={chipStyle}
                 />
             ))}
         </ChipRow>

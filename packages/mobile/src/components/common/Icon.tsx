@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useColor, type ColorName } from './AppText';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
@@ -15,6 +15,12 @@ export function Glyph({ name, size, color }: GlyphProps): ReactElement {
     return <MaterialCommunityIcons name={name as IconName} size={size} color={color} aria-hidden />;
 }
 
-export function Icon({ name, size = 22, color = 'text' }: { name: IconName; size?: number; color?: ColorName }): ReactElement {
-    return <Glyph name={name} size={size} color={useColor(color)} />;
+interface IconProps {
+    name: IconName;
+    size?: number;
+    color?: ColorName;
 }
+
+export const Icon = memo(function Icon({ name, size = 22, color = 'text' }: IconProps): ReactElement {
+    return <Glyph name={name} size={size} color={useColor(color)} />;
+});

@@ -34,6 +34,9 @@ function SheetFrame({ title, dismissible = true, onClose, children }: SheetProps
             <Scrim onPress={requestClose} />
             <BottomSheet
                 enablePanDownToClose={dismissible}
+                // Over-drag adds padding below the content, and moving the focus can scroll that padding into view.
+                enableOverDrag={false}
+                overDragResistanceFactor={0}
                 onClose={onClose}
                 animationConfigs={SLIDE}
                 topInset={top + space.xl}

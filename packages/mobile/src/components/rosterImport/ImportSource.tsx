@@ -39,7 +39,7 @@ export function ImportSource({ text, onChangeText, onParsed }: Props): ReactElem
                     <TextField
                         label={t('data.import.paste')}
                         hint={t('data.import.pasteHint')}
-                        placeholder={`${t('data.import.example')}\n${t('data.import.exampleTwo')}`}
+                        placeholder={t('data.import.placeholder')}
                         defaultValue={initialText}
                         onChangeText={onChangeText}
                         multiline

@@ -52,6 +52,7 @@ export function OnboardingScreen(): ReactElement {
                                 options={LANGUAGE_OPTIONS}
                                 value={language}
                                 onChange={(chosen) => dispatch(settingsChanged({ language: chosen }))}
+                                chipStyle={styles.languageChip}
                             />
                         </Labelled>
                         <FormTextField
@@ -86,6 +87,7 @@ const styles = StyleSheet.create({
     widePage: { flexDirection: 'row' },
     half: { width: '50%', justifyContent: 'center' },
     hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
+    languageChip: { flexGrow: 1, flexBasis: '30%' },
     restore: { marginVertical: -space.md },
     wordmark: { textTransform: 'uppercase', letterSpacing: 1.5 },
     form: { width: '100%', maxWidth: 440, alignSelf: 'center', padding: space.lg, paddingVertical: space.xl, gap: space.lg },

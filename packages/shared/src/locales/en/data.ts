@@ -2,8 +2,7 @@ export const data = {
     import: {
         title: 'Import a roster',
         paste: 'Paste your players',
-        example: '#7 Chidi Okafor',
-        exampleTwo: 'Wei Chen 13 3B',
+        placeholder: 'For example:\n#7 Chidi Okafor\nWei Chen 13 3B',
         pasteHint: 'Cells from a spreadsheet, or a list from a chat, one player a line.',
         chooseFile: 'Choose a file',
         fileHint: 'CSV or text, such as a registration export',
@@ -54,7 +53,7 @@ export const data = {
             tooLarge: "That is over 2 MB, far more than a roster. Keep only your team's rows and try again.",
             tooManyRows: "That has more than 500 rows. Keep only your team's rows and try again.",
             invalidEncoding: 'That is not UTF-8 text. In your spreadsheet, save it as CSV UTF-8, or copy and paste the cells.',
-            empty: 'That is empty: it lists no players.',
+            empty: 'There are no players in that. Paste a list or choose a file.',
             unmatchedQuote: 'A quotation mark (") is out of place, so the rows cannot be told apart. Remove it and try again.',
             noNameColumn: 'No column of player names was found. Add a heading such as "Name", or list one player a line.',
             readFailed: 'That file could not be opened. Copy it to this device, or paste its cells.',

@@ -5,8 +5,7 @@ export const data: Translation<typeof english> = {
     import: {
         title: 'Importar plantilla',
         paste: 'Pega tus jugadores',
-        example: '#7 José Peña',
-        exampleTwo: 'Luz Rivera 13 3B',
+        placeholder: 'Por ejemplo:\n#7 José Peña\nLuz Rivera 13 3B',
         pasteHint: 'Celdas de una hoja de cálculo o una lista de un chat, un jugador por línea.',
         chooseFile: 'Elegir un archivo',
         fileHint: 'CSV o texto, como una lista de inscritos',
@@ -57,7 +56,7 @@ export const data: Translation<typeof english> = {
             tooLarge: 'Pesa más de 2 MB, mucho más que una plantilla. Deja solo las filas de tu equipo e inténtalo de nuevo.',
             tooManyRows: 'Tiene más de 500 filas. Deja solo las de tu equipo e inténtalo de nuevo.',
             invalidEncoding: 'No es texto UTF-8. En tu hoja de cálculo, guárdalo como CSV UTF-8, o copia y pega las celdas.',
-            empty: 'Está vacío: no incluye jugadores.',
+            empty: 'No incluye jugadores. Pega una lista o elige un archivo.',
             unmatchedQuote: 'Hay unas comillas (") fuera de lugar y no se distinguen las filas. Quítalas e inténtalo de nuevo.',
             noNameColumn:
                 'No se encontró una columna con nombres de jugadores. Agrega un encabezado como «Nombre» o escribe un jugador por línea.',

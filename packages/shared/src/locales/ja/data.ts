@@ -5,8 +5,7 @@ export const data: Translation<typeof english> = {
     import: {
         title: '名簿を取り込む',
         paste: '選手を貼り付け',
-        example: '#7 田中 蓮',
-        exampleTwo: '森 陽翔 13 三塁手',
+        placeholder: '例：\n#7 田中 蓮\n森 陽翔 13 三塁手',
         pasteHint: '表計算のセルやチャットのリストを、1行に1人ずつ貼り付けます。',
         chooseFile: 'ファイルを選ぶ',
         fileHint: '登録名簿などのCSVやテキスト',
@@ -55,7 +54,7 @@ export const data: Translation<typeof english> = {
             tooManyRows: '500行を超えています。自分のチームの行だけを残して、もう一度お試しください。',
             invalidEncoding:
                 'UTF-8のテキストではありません。表計算ソフトで「CSV UTF-8」として保存するか、セルをコピーして貼り付けてください。',
-            empty: '中身が空で、選手が見つかりません。',
+            empty: '選手が見つかりません。リストを貼り付けるか、ファイルを選んでください。',
             unmatchedQuote: '引用符（"）の位置が正しくないため、行を区別できません。削除してもう一度お試しください。',
             noNameColumn: '選手名の列が見つかりません。「名前」などの見出しを付けるか、1行に1人ずつ書いてください。',
             readFailed: 'ファイルを開けませんでした。この端末にコピーするか、セルを貼り付けてください。',

@@ -5,8 +5,7 @@ export const data: Translation<typeof english> = {
     import: {
         title: '명단 가져오기',
         paste: '선수 명단 붙여넣기',
-        example: '#7 김민준',
-        exampleTwo: '박서진 13 3루수',
+        placeholder: '예:\n#7 김민준\n박서진 13 3루수',
         pasteHint: '스프레드시트의 셀이나 채팅방의 명단을 한 줄에 한 명씩 붙여 넣으세요.',
         chooseFile: '파일 선택',
         fileHint: '등록 명단을 내보낸 CSV나 텍스트 파일',
@@ -54,7 +53,7 @@ export const data: Translation<typeof english> = {
             tooLarge: '2MB가 넘어 명단으로 보기에는 너무 큽니다. 우리 팀의 행만 남기고 다시 시도하세요.',
             tooManyRows: '500행이 넘습니다. 우리 팀의 행만 남기고 다시 시도하세요.',
             invalidEncoding: 'UTF-8 텍스트가 아닙니다. 스프레드시트에서 CSV UTF-8로 저장하거나 셀을 복사해 붙여 넣으세요.',
-            empty: '선수가 한 명도 없는 빈 내용입니다.',
+            empty: '선수가 없습니다. 명단을 붙여넣거나 파일을 선택하세요.',
             unmatchedQuote: '큰따옴표(")의 짝이 맞지 않아 행을 구분할 수 없습니다. 지운 뒤 다시 시도하세요.',
             noNameColumn: "선수 이름 열을 찾지 못했습니다. '이름' 같은 머리글을 넣거나 한 줄에 한 명씩 적으세요.",
             readFailed: '파일을 열지 못했습니다. 이 기기에 복사하거나 셀을 붙여 넣으세요.',

@@ -5,8 +5,7 @@ export const data: Translation<typeof english> = {
     import: {
         title: '匯入名單',
         paste: '貼上球員名單',
-        example: '#7 陳冠宇',
-        exampleTwo: '林承恩 13 三壘手',
+        placeholder: '例如：\n#7 陳冠宇\n林承恩 13 三壘手',
         pasteHint: '可貼上試算表的儲存格或聊天室的名單，一行一位球員。',
         chooseFile: '選擇檔案',
         fileHint: 'CSV 或文字檔，例如報名系統匯出的名單',
@@ -54,7 +53,7 @@ export const data: Translation<typeof english> = {
             tooLarge: '超過 2 MB，遠大於一般名單。請只保留自己球隊的資料列後再試。',
             tooManyRows: '超過 500 列。請只保留自己球隊的資料列後再試。',
             invalidEncoding: '這不是 UTF-8 文字。請在試算表另存為 CSV UTF-8，或複製儲存格後貼上。',
-            empty: '內容是空的，沒有任何球員。',
+            empty: '裡面沒有球員。請貼上名單或選擇檔案。',
             unmatchedQuote: '有引號（"）位置不對，無法分辨各列。請移除後再試。',
             noNameColumn: '找不到球員姓名欄。請加上「姓名」之類的表頭，或一行列出一位球員。',
             readFailed: '無法開啟檔案。請複製到這部裝置，或貼上儲存格。',
