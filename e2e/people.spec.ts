@@ -30,6 +30,8 @@ test('players arrive and leave, and a pitcher who leaves is replaced at once @sc
     await arriveLate(page, 'Noor Haddad', 44);
     await expect(page.getByTestId('batter-card')).toContainText('1 of 13');
     await sub(page, 'A player leaves', 'Jun Kim', 'Take an out each time');
+    await expect(dialog(page, 'Open: Second base')).toBeVisible();
+    await pickPlayer(page, 'Theo Novak');
     await sub(page, 'A player leaves', 'Haru Tanaka', 'Skip it');
     await expect(dialog(page, 'Change our pitcher')).toBeVisible();
     await pickPlayer(page, 'Noor Haddad');

@@ -5,7 +5,7 @@ import { endGame, press } from './support/live';
 
 test('pitch limits warn on the card, carry rest into the next game and never block @scoring', async ({ page }) => {
     const card = page.getByTestId('pitcher-card');
-    await page.clock.setSystemTime('2027-04-03T11:00');
+    await page.clock.setSystemTime('2026-09-12T11:00');
     await openApp(page, '/rules', { game: [foxesGame({ homeAway: 'home', keys: ['strikeout'] })] });
     await expect(radio(page, 'Off')).toBeChecked();
     await radio(page, 'Ages 9–10').tap();
@@ -28,14 +28,14 @@ test('pitch limits warn on the card, carry rest into the next game and never blo
     await expect(card).toContainText(/68 of 67 pitches.*Over limit/);
     await endGame(page);
     await finishRatings(page);
-    await expect(shown(page, /68 pitches\sCan pitch again on Thu, Apr 8/)).toBeVisible();
+    await expect(shown(page, /68 pitches\sCan pitch again on Thu, Sep 17/)).toBeVisible();
 
-    await page.clock.setSystemTime('2027-04-07T17:00');
+    await page.clock.setSystemTime('2026-09-16T17:00');
     await page.goto('/');
     await startGame(page, { opponent: 'Mesa Coyotes', lineup: 'Auto' });
     await expect(card).toContainText('Lin');
     await card.tap();
-    await expect(sheetRow(page, 'Haru Tanaka')).toContainText('Resting until Thu, Apr 8');
+    await expect(sheetRow(page, 'Haru Tanaka')).toContainText('Resting until Thu, Sep 17');
     await pickPlayer(page, 'Haru Tanaka');
     await expect(card).toContainText(/Tanaka.*Should be resting today/);
 });

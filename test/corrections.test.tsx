@@ -1,4 +1,4 @@
-import { foldGame } from '@rosinbook/shared/game';
+import { boxScore, foldGame, joinGame, recordEvent } from '@rosinbook/shared/game';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { foxesGame } from '../dev/demo/foxesGame';
 import { renderApp } from './support/renderApp';
@@ -19,4 +19,19 @@ test('the play log corrects a result and marks the play that no longer fits', as
 test('a game with no plays says so', async () => {
     await renderApp('/game/hawks/log', testServices({ game: [foxesGame()] }));
     expect(await screen.findByText('No plays yet')).toBeOnTheScreen();
+});
+
+test('a play can be given to a batter whose arrival was entered after it', async () => {
+    const game = foxesGame({ everyoneBats: true, absent: ['lin'], keys: ['double'] });
+    const arrival = joinGame(foldGame(game).now, 'us', { id: 'lin', name: 'Mia Lin', number: 30 }, true);
+    const { store } = await renderApp('/game/hawks/log', testServices({ game: [recordEvent(game, arrival)] }));
+    await tap('Okafor doubles.');
+    await tap('Batter: 7 Okafor');
+    await tap('30 Lin', 'radio');
+
+    expect(boxScore(store.getState().games.records.hawks).us.batting.at(-1)).toMatchObject({
+        playerId: 'lin',
+        slot: 12,
+        line: { double: 1 },
+    });
 });

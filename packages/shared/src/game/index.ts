@@ -35,7 +35,7 @@ export { type NextStep, nextSteps } from './scoring/nextSteps';
 export { newOpponent } from './scoring/opponent';
 export * from './scoring/people';
 export * from './scoring/playPanel';
-export type { KeyPress, Refusal } from './scoring/runKeys';
+export type { Feedback, KeyPress, Refusal } from './scoring/runKeys';
 export type { MarkId } from './scoring/runnerMarks';
 export * from './scoring/runnerMenu';
 export type { VariantId } from './scoring/variants';

@@ -1,3 +1,4 @@
 export * from './badgeTones';
+export * from './formatPlayerCounts';
 export * from './opponentUniform';
 export * from './shortTeamNames';

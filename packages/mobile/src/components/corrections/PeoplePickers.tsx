@@ -4,15 +4,19 @@ import {
     currentPitcher,
     fieldingSide,
     foldGame,
+    insertArrivalBefore,
     missedPitchingChange,
     newOpponent,
     playerOf,
+    playLog,
     substitutesOf,
     type Game,
     type LogRow,
 } from '@rosinbook/shared/game';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { recordInGame } from '../../state/games/thunks';
+import { useAppDispatch } from '../../state/hooks';
 import { Segmented } from '../common';
 import { PickerRow } from './PickerRow';
 import { useNames } from './useNames';
@@ -28,12 +32,30 @@ interface Props {
 export function BatterPicker({ game, row, batterId }: Props & { batterId: string }): ReactElement {
     const { t } = useTranslation();
     const { numbered } = useNames(game);
-    const record = useRecord(game);
+    const dispatch = useAppDispatch();
     const { before } = row.step;
+    const { now } = foldGame(game);
     const team = before[before.batting];
     // Nothing is known of the opponent's bench, and their pitchers are no pinch hitters.
     const bench = before.batting === 'us' ? substitutesOf(team) : [];
-    const batters = team.order.filter(({ vacated }) => !vacated);
+    const laterArrivals = now[before.batting].order.filter(
+        ({ playerId, earlier }) => earlier.length === 0 && !playerOf(before, playerId)
+    );
+    const batters = [...team.order.filter(({ vacated }) => !vacated), ...laterArrivals];
+
+    const chooseBatter = (playerId: string): void => {
+        const player = playerOf(now, playerId) ?? { id: playerId };
+        if (!playerOf(before, playerId)) dispatch(recordInGame(game.id, insertArrivalBefore(row, player)));
+        dispatch(
+            recordInGame(game.id, (_now, storedGame) => {
+                // The insertion has refolded this row.
+                const storedRow = playLog(storedGame)
+                    .flatMap(({ rows }) => rows)
+                    .find(({ step }) => step.id === row.step.id);
+                return storedRow && correctBatter(storedGame, storedRow, player);
+            })
+        );
+    };
 
     return (
         <PickerRow
@@ -44,7 +66,7 @@ export function BatterPicker({ game, row, batterId }: Props & { batterId: string
                 ...batters.map(({ playerId }) => ({ value: playerId, label: numbered(playerId) })),
                 ...bench.map(({ id }) => ({ value: id, label: t('corrections.pinchHitter', { name: numbered(id) }) })),
             ]}
-            onChange={(id) => record(correctBatter(game, row, playerOf(before, id) ?? { id }))}
+            onChange={chooseBatter}
         />
     );
 }

@@ -24,7 +24,7 @@ import { PlayChoices } from '../live/PlayChoices';
 import { EarlierPitches } from './EarlierPitches';
 import { MissedPlay, type Gap } from './MissedPlay';
 import { BatterPicker, PitcherPicker } from './PeoplePickers';
-import { PlayRow, rowText } from './PlayRow';
+import { PlayRow } from './PlayRow';
 import { ResultChips } from './ResultChips';
 import { useNames } from './useNames';
 import { useRecord } from './useRecord';
@@ -72,7 +72,7 @@ export function PlayEditor({ game, row, Frame, onOpen, onAccepted, onClose }: Pr
     return (
         <Frame title={t('corrections.editTitle')} subtitle={halfName(step, t)} onClose={onClose}>
             <Card rows testID="edited-play">
-                <PlayRow {...rowText(row, t, nameOf)} />
+                <PlayRow step={step} misfit={row.misfit} nameOf={nameOf} />
             </Card>
             {lacksOut && (
                 <Button

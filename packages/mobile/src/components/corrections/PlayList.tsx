@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useGameTeam } from '../../state/games/useGameTeam';
 import { Card, Notice } from '../common';
 import { HalfHeading } from './HalfHeading';
-import { PlayRow, rowText } from './PlayRow';
+import { PlayRow } from './PlayRow';
 import { useNames } from './useNames';
 
 /** The play-by-play to read, from the first inning on. It sits in its screen's own scroll view. */
@@ -25,7 +25,7 @@ export function PlayList({ game, scoringOnly }: { game: Game; scoringOnly?: bool
                         {rows
                             .filter(({ score }) => score || !scoringOnly)
                             .map((row) => (
-                                <PlayRow key={row.step.id} {...rowText(row, t, nameOf)} />
+                                <PlayRow key={row.step.id} step={row.step} misfit={row.misfit} nameOf={nameOf} />
                             ))}
                     </Card>
                 </Fragment>

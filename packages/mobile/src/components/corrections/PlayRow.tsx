@@ -1,5 +1,4 @@
-import { awaySide, describeStep, homeSide, type LogRow, type Misfit, type NameOf, type StepWords } from '@rosinbook/shared/game';
-import type { Translate } from '@rosinbook/shared/i18n';
+import { awaySide, describeStep, homeSide, type LogRow, type NameOf } from '@rosinbook/shared/game';
 import { BADGE_TONES } from '@rosinbook/shared/scoreboard';
 import { radius, space, toneColors } from '@rosinbook/shared/theme';
 import { memo, type ReactElement } from 'react';
@@ -8,26 +7,18 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../styles/theme';
 import { AppText, Icon, Touchable } from '../common';
 
-interface RowText extends StepWords {
-    stepId: number;
-    score?: string;
-    misfit?: Misfit;
-}
-
-/** Plain values, so that a row is drawn again only when what it says changes. */
-export function rowText({ step, score, misfit }: LogRow, t: Translate, nameOf: NameOf): RowText {
-    const { homeAway } = step.after;
-    const shown = score && `${score[awaySide(homeAway)]}–${score[homeSide(homeAway)]}`;
-    return { ...describeStep(step, t, nameOf), stepId: step.id, score: shown, misfit };
-}
-
-interface Props extends RowText {
+interface Props extends Pick<LogRow, 'step' | 'misfit'> {
+    nameOf: NameOf;
     onPress?: (stepId: number) => void;
 }
 
-export const PlayRow = memo(function PlayRow({ stepId, badge, tone, title, detail, score, misfit, onPress }: Props): ReactElement {
+/** Takes `step` rather than its LogRow, because only the step keeps its identity when the journal grows. */
+export const PlayRow = memo(function PlayRow({ step, misfit, nameOf, onPress }: Props): ReactElement {
     const { t } = useTranslation();
     const palette = usePalette();
+    const { badge, tone, title, detail } = describeStep(step, t, nameOf);
+    const { after, runs } = step;
+    const score = runs.length > 0 && `${after[awaySide(after.homeAway)].runs}–${after[homeSide(after.homeAway)].runs}`;
     const color = BADGE_TONES[tone];
     const reason = misfit && t(`corrections.misfits.${misfit}`);
     const content = (
@@ -64,7 +55,7 @@ export const PlayRow = memo(function PlayRow({ stepId, badge, tone, title, detai
     return (
         <Touchable
             aria-label={[title, detail, score, reason].filter(Boolean).join(' ')}
-            onPress={() => onPress(stepId)}
+            onPress={() => onPress(step.id)}
             style={styles.row}
         >
             {content}

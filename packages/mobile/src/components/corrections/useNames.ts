@@ -1,14 +1,15 @@
-import { foldGame, playerNames, playerOf, type Game, type NameOf } from '@rosinbook/shared/game';
+import { foldGame, isPeopleEvent, playerNames, type Game, type NameOf } from '@rosinbook/shared/game';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { numberedName } from '../live/numberedName';
 
-/** `numbered` puts the jersey first, "7 Okafor", for choosing a player by sight. */
+/** `numbered` prefixes the jersey number: "7 Okafor". Both functions keep their identity until a lineup event. */
 export function useNames(game: Game): { nameOf: NameOf; numbered: NameOf } {
     const { t } = useTranslation();
-    const { now } = foldGame(game);
-    const nameOf = playerNames(now, t);
-    const numbered: NameOf = (playerId) => {
-        const player = playerOf(now, playerId);
-        return player?.name && player.number !== undefined ? `${player.number} ${nameOf(playerId)}` : nameOf(playerId);
-    };
-    return { nameOf, numbered };
+    const { steps, now } = foldGame(game);
+    const lineupSituation = steps.findLast(({ event }) => isPeopleEvent(event))?.after ?? steps[0]?.before ?? now;
+    return useMemo(() => {
+        const nameOf = playerNames(lineupSituation, t);
+        return { nameOf, numbered: (playerId) => numberedName(lineupSituation, nameOf, playerId) };
+    }, [lineupSituation, t]);
 }

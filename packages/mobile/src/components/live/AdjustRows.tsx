@@ -24,13 +24,7 @@ export function AdjustRows({ panel, chips, nameOf, layout, chosenFrom, onChooseR
     const { rows } = chips;
     const { id, after } = panel.step;
     const variants = rows.variants > 0 && (
-        <ChipGrid
-            key={`variants-${id}`}
-            label={t('live.panel.variants')}
-            chips={chips.variants}
-            rows={rows.variants}
-            layout={layout}
-        />
+        <ChipGrid resetKey={id} label={t('live.panel.variants')} chips={chips.variants} rows={rows.variants} layout={layout} />
     );
     return (
         <>
@@ -47,7 +41,7 @@ export function AdjustRows({ panel, chips, nameOf, layout, chosenFrom, onChooseR
             {batterReached(panel) && variants}
             {rows.fielders > 0 && (
                 <ChipGrid
-                    key={`fielders-${id}`}
+                    resetKey={id}
                     label={t('live.panel.errorBy')}
                     chips={chips.fielders}
                     rows={rows.fielders}

@@ -1,4 +1,4 @@
-import { describeStep, isPitch, type Fold, type NameOf, type Situation } from '@rosinbook/shared/game';
+import { describeStep, isPitch, type Fold, type NameOf, type Situation, type Step } from '@rosinbook/shared/game';
 import { space } from '@rosinbook/shared/theme';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +6,8 @@ import { View } from 'react-native';
 import { makeStyles } from '../../styles/theme';
 import { AppText, Icon, type IconName } from '../common';
 
-const MOST_LINES = 3;
-/** More steps than three long turns take. */
-const STEPS_BACK = 60;
+/** Enough steps, pitches included, to fill the tallest panel. */
+const MAX_STEP_COUNT = 80;
 
 const HINT_ICONS = { keysHint: 'gesture-tap', adjustHint: 'pencil-outline', runnerHint: 'run-fast' } as const;
 
@@ -28,25 +27,29 @@ interface Props {
 /** Takes the rows that the chips left free: the plays before the last and, in the first inning, hints. */
 export function EarlierPlays({ fold: { steps, now }, nameOf, rows, rowHeight }: Props): ReactElement {
     const { t } = useTranslation();
-    const lines = Math.min(rows, MOST_LINES);
-    const earlier = steps
-        .slice(-STEPS_BACK, -1)
+    const earlierSteps = steps
+        .slice(-MAX_STEP_COUNT, -1)
         .filter(({ event }) => !isPitch(event))
         .reverse();
-    const hints = hintsFor(now, earlier.length === 0).slice(0, lines);
+    const hints = hintsFor(now, earlierSteps.length === 0).slice(0, rows);
 
     return (
         <>
             {hints.map((hint) => (
                 <Line key={hint} icon={HINT_ICONS[hint]} text={t(`live.panel.${hint}`)} height={rowHeight} />
             ))}
-            {earlier.slice(0, lines - hints.length).map((step) => {
-                const { title, detail } = describeStep(step, t, nameOf);
-                return <Line key={step.id} icon="history" text={`${title} ${detail}`} height={rowHeight} />;
-            })}
+            {earlierSteps.slice(0, rows - hints.length).map((step) => (
+                <PlayLine key={step.id} step={step} nameOf={nameOf} height={rowHeight} />
+            ))}
         </>
     );
 }
+
+const PlayLine = memo(function PlayLine({ step, nameOf, height }: { step: Step; nameOf: NameOf; height: number }) {
+    const { t } = useTranslation();
+    const { title, detail } = describeStep(step, t, nameOf);
+    return <Line icon="history" text={`${title} ${detail}`} height={height} />;
+});
 
 const Line = memo(function Line({ icon, text, height }: { icon: IconName; text: string; height: number }) {
     const styles = useStyles();

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Text, useWindowDimensions, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import { fonts } from '../../styles/fonts';
-import { textEms } from '../../styles/textWidth';
 import { makeStyles, usePalette } from '../../styles/theme';
 import { Icon, Touchable, type IconName } from '../common';
-import { CELL_INSET } from './liveLayout';
+import { CELL_INSET, computeKeyFontSizes } from './liveLayout';
 
 export type PadKey = ScoringKey | 'sub' | 'more';
 
@@ -50,11 +49,10 @@ export const Keypad = memo(function Keypad({ width, keyHeight, onKey }: Props): 
     const { fontScale } = useWindowDimensions();
     const labelOf = (key: PadKey): string => t(`live.keys.${key}`);
 
-    // Labels follow the phone's text size only as far as the longest still fits its key.
-    const fitted = (keys: [PadKey, unknown?][], perRow: number, wanted: number, most: number): number =>
-        Math.min(wanted * fontScale, most, (width / perRow - 9) / Math.max(...keys.map(([key]) => textEms(labelOf(key)))));
-    const playSize = fitted(PLAY_ROWS.slice(1).flat(), 4, clamp(keyHeight / 3.3, 17, 22), keyHeight / 2);
-    const toolSize = fitted(TOOL_ROW, TOOL_ROW.length, clamp(keyHeight / 4.4, 12, 16), keyHeight / 3.4);
+    const { playFontSize, toolFontSize } = computeKeyFontSizes({ width, keyHeight }, fontScale, {
+        playRows: PLAY_ROWS.map((row) => row.map(([key]) => labelOf(key))),
+        toolRow: TOOL_ROW.map(([key]) => labelOf(key)),
+    });
 
     return (
         <View role="group" aria-label={t('live.keys.title')} style={styles.pad}>
@@ -67,7 +65,7 @@ export const Keypad = memo(function Keypad({ width, keyHeight, onKey }: Props): 
                         return (
                             <Touchable key={key} testID={`key-${key}`} onPress={() => onKey(key)} style={styles.cell}>
                                 <View style={[styles.key, { backgroundColor: fill }]}>
-                                    <KeyLabel text={labelOf(key)} size={playSize} color={text} />
+                                    <KeyLabel text={labelOf(key)} size={playFontSize} color={text} />
                                 </View>
                             </Touchable>
                         );
@@ -85,7 +83,7 @@ export const Keypad = memo(function Keypad({ width, keyHeight, onKey }: Props): 
                     >
                         <View style={[styles.key, styles.tool]}>
                             <Icon name={icon} size={clamp(Math.round(keyHeight * 0.38), 18, 28)} />
-                            <KeyLabel text={labelOf(key)} size={toolSize} color={palette.text} />
+                            <KeyLabel text={labelOf(key)} size={toolFontSize} color={palette.text} />
                         </View>
                     </Touchable>
                 ))}

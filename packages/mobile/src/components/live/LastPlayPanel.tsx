@@ -1,9 +1,10 @@
-import { bagName, describeStep, foldGame, lastPlayPanel, playerNames, type Game } from '@rosinbook/shared/game';
+import { bagName, describeStep, foldGame, lastPlayPanel, UNASSIGNED, type Game } from '@rosinbook/shared/game';
 import { radius } from '@rosinbook/shared/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import { makeStyles } from '../../styles/theme';
+import { useNames } from '../corrections/useNames';
 import { AdjustRows } from './AdjustRows';
 import { EarlierPlays } from './EarlierPlays';
 import { PANEL_EDGE, panelHeight, type LiveLayout } from './liveLayout';
@@ -28,11 +29,14 @@ interface Props {
 export function LastPlayPanel({ game, scorer, layout }: Props): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles();
-    const { tappedRunner, chosenFrom, actions } = scorer;
+    const { feedback, tappedRunner, chosenFrom, actions } = scorer;
     const { panelRows, rowHeight } = layout;
-    const offers = useOffers(game, scorer).slice(0, Math.min(panelRows, 2));
     const fold = foldGame(game);
-    const nameOf = playerNames(fold.now, t);
+    const { nameOf } = useNames(game);
+    const feedbackRows = feedback
+        ? [{ message: t(`live.feedback.${feedback.kind}`, { name: nameOf(feedback.playerId ?? UNASSIGNED) }) }]
+        : [];
+    const offers = [...useOffers(game, scorer), ...feedbackRows].slice(0, Math.min(panelRows, 2));
     const isOpen = game.state !== 'final';
     const panel = lastPlayPanel(game);
     const freeRows = panelRows - offers.length;
@@ -96,7 +100,7 @@ export function LastPlayPanel({ game, scorer, layout }: Props): ReactElement {
                         onChooseRunner={actions.chooseRunner}
                     />
                 )}
-                {usedRows < freeRows && offers.length === 0 && (
+                {usedRows < freeRows && (
                     <EarlierPlays fold={fold} nameOf={nameOf} rows={freeRows - usedRows} rowHeight={rowHeight} />
                 )}
             </View>

@@ -12,6 +12,7 @@ import { shortTeamNames, type TeamNames } from '@rosinbook/shared/scoreboard';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePitchLoad } from '../../state/pitching/usePitchLoad';
+import { dotted } from '../games/dotted';
 import { numberedName } from './numberedName';
 import { PersonCard } from './PersonCard';
 import type { ScorerActions } from './useScorer';
@@ -32,7 +33,11 @@ export function Matchup({ game, names, cardHeight, openSheet }: Props): ReactEle
     const [batter, onDeck] = dueUp(now[now.batting]);
     const batterId = batter?.playerId ?? UNASSIGNED;
     const { hits, atBats, results } = batterToday(game, batterId);
-    const turns = results.map((result) => t(`plays.badges.${result}`)).join(', ');
+    // The at-bats already count plain outs.
+    const notableResults = results
+        .filter((result) => result !== 'OUT')
+        .map((result) => t(`plays.badges.${result}`))
+        .join(', ');
 
     return (
         <>
@@ -47,7 +52,9 @@ export function Matchup({ game, names, cardHeight, openSheet }: Props): ReactEle
                         : t('live.batter.title')
                 }
                 name={numberedName(now, nameOf, batterId)}
-                line={results.length > 0 ? t('live.batter.today', { hits, atBats, turns }) : t('live.batter.firstTurn')}
+                line={
+                    results.length > 0 ? dotted(t('games.line.hits', { hits, atBats }), notableResults) : t('live.batter.firstTurn')
+                }
                 note={onDeck && t('live.batter.onDeck', { name: nameOf(onDeck.playerId) })}
                 hint={t('live.batter.hint')}
                 height={cardHeight}

@@ -14,15 +14,25 @@ export interface ChipSpec {
     label: string;
     /** Stands in place of the label. */
     icon?: IconName;
-    role: 'button' | 'radio' | 'checkbox';
+    role?: 'button' | 'radio' | 'checkbox';
     selected?: boolean;
-    onPress: () => void;
+    /** Without it, the cell is a caption for the chips that follow. */
+    onPress?: () => void;
 }
 
 /** Fills a cell of the panel's fixed rows, where the common chip takes its size from its label. */
 export function PanelChip({ chip, style }: { chip: ChipSpec; style: StyleProp<ViewStyle> }): ReactElement {
     const styles = useStyles();
     const { id, label, icon, role, selected, onPress } = chip;
+    if (!onPress) {
+        return (
+            <View aria-hidden style={[styles.caption, style]}>
+                <AppText variant="small" color="warning" numberOfLines={1} maxFontSizeMultiplier={CHIP_TEXT_SCALE}>
+                    {label}
+                </AppText>
+            </View>
+        );
+    }
     return (
         <Touchable
             testID={id}
@@ -55,6 +65,7 @@ export function PanelChip({ chip, style }: { chip: ChipSpec; style: StyleProp<Vi
 
 const useStyles = makeStyles((palette) => ({
     cell: { padding: CELL_INSET },
+    caption: { alignItems: 'center', justifyContent: 'center' },
     chip: {
         flex: 1,
         alignItems: 'center',

@@ -40,7 +40,7 @@ export function RunnerMenu({ now, runner: { base }, bases, layout, actions }: Pr
 
     return (
         <>
-            <ChipGrid key={base} label={t('live.panel.runnerPlays')} chips={chips} rows={rows} layout={layout} />
+            <ChipGrid resetKey={base} label={t('live.panel.runnerPlays')} chips={chips} rows={rows} layout={layout} />
             {showsBases && <RunnerLine name={t('live.panel.title')} chips={bases} layout={layout} />}
         </>
     );

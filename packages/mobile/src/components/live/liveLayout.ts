@@ -1,6 +1,7 @@
 import { space, TOUCH_TARGET } from '@rosinbook/shared/theme';
 import { clamp } from 'react-native-reanimated';
 import type { Size } from '../../hooks/useMeasuredSize';
+import { textEms } from '../../styles/textWidth';
 
 export const KEY_ROWS = 4;
 /** Keys and chips are drawn this far inside their touch targets, which meet, so no tap falls between two. */
@@ -15,6 +16,8 @@ export const LEAST_HEIGHT = 496;
 const TWO_COLUMNS_FROM = 800;
 const FULL_HEADER_FROM = 720;
 const HEADER_HEIGHT = { compact: 106, full: 178, wide: 60 };
+/** The horizontal space in a key's touch target that its label cannot use. */
+const KEY_LABEL_MARGIN = 9;
 const FIELD_HEIGHT = { least: 104, plain: 130, roomy: 184 };
 
 /** Depends on the window alone and never on the game, which is why no key moves. */
@@ -58,6 +61,23 @@ function wideLayout({ width, height }: Size): LiveLayout {
     const cardHeight = landscape ? forCards : (forCards - gap) / 2;
     const columnWidth = clamp(width * (landscape ? 0.42 : 0.5), 312, 560);
     return { kind: 'wide', gap, width: columnWidth, keyHeight, panelRows, rowHeight, cardHeight, landscape };
+}
+
+function getMaxFontSize(labels: string[], keyWidth: number): number {
+    return (keyWidth - KEY_LABEL_MARGIN) / Math.max(...labels.map((label) => textEms(label)));
+}
+
+/** Key labels grow with `fontScale` only while the longest one fits its key. A tool key also holds an icon. */
+export function computeKeyFontSizes(
+    { width, keyHeight }: Pick<LiveLayout, 'width' | 'keyHeight'>,
+    fontScale: number,
+    labels: { playRows: string[][]; toolRow: string[] }
+): { playFontSize: number; toolFontSize: number } {
+    const getRowLimit = (row: string[]): number => getMaxFontSize(row, width / row.length);
+    return {
+        playFontSize: Math.min(clamp(keyHeight / 3.3, 17, 22) * fontScale, keyHeight / 2, ...labels.playRows.map(getRowLimit)),
+        toolFontSize: Math.min(clamp(keyHeight / 4.4, 12, 16) * fontScale, keyHeight / 3.4, getRowLimit(labels.toolRow)),
+    };
 }
 
 /** Shares out the room between the status bar and the home bar. */

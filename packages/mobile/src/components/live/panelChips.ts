@@ -1,9 +1,13 @@
 import type { Choice, JournalEvent, PlayPanel, RunnerRow } from '@rosinbook/shared/game';
 import type { Translate } from '@rosinbook/shared/i18n';
+import type { FieldPosition } from '@rosinbook/shared/roster';
 import { rowsToShow } from './ChipGrid';
 import type { LiveLayout } from './liveLayout';
 import type { ChipSpec } from './PanelChip';
 import { markedRunners, marksInPanel, movableRunners, shareRows, type SectionRows } from './panelPlan';
+
+/** Infielders make most errors, so they go on the first page of a short row. */
+const FIELDER_ORDER: FieldPosition[] = ['SS', '3B', '2B', '1B', 'P', 'C', 'LF', 'CF', 'RF'];
 
 export interface PanelChips {
     variants: ChipSpec[];
@@ -33,7 +37,10 @@ export function panelChips(
         choices.map((choice) => chip(group, role, t(`plays.choices.${choice.id}`), choice));
 
     const variants = worded('variant', 'checkbox', panel.variants);
-    const fielders = (panel.fielders.at(-1) ?? []).map((choice) => chip('fielder', 'checkbox', choice.id, choice));
+    const fielderChips = [...(panel.fielders.at(-1) ?? [])]
+        .sort((one, other) => FIELDER_ORDER.indexOf(one.id) - FIELDER_ORDER.indexOf(other.id))
+        .map((choice) => chip('fielder', 'checkbox', choice.id, choice));
+    const fielders = fielderChips.length > 0 ? [{ id: 'fielder-caption', label: t('live.keys.error') }, ...fielderChips] : [];
     const wanted = {
         variants: rowsToShow(variants, layout),
         fielders: rowsToShow(fielders, layout),

@@ -5,13 +5,14 @@ import {
     REDO,
     runnerOn,
     UNDO,
+    type Feedback,
     type Game,
     type JournalEvent,
     type Refusal,
     type Runner,
 } from '@rosinbook/shared/game';
 import { router } from 'expo-router';
-import { useMemo, useState, type Dispatch, type SetStateAction } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsk } from '../../hooks/useMessages';
 import { haptics } from '../../services/haptics';
@@ -20,6 +21,7 @@ import { useAppStore } from '../../state/hooks';
 import { pressScoringKey, scoreInGame } from '../../state/live/thunks';
 import type { PadKey } from './Keypad';
 import type { SheetRequest } from './LiveSheet';
+import { useResettingState } from './useResettingState';
 
 /** They keep their identity for the whole game, so that a tap redraws no key. */
 export interface ScorerActions {
@@ -40,23 +42,13 @@ export interface ScorerActions {
 
 export interface Scorer {
     refusal?: Refusal;
+    feedback?: Feedback;
     /** Whose menu the panel shows. */
     tappedRunner?: Runner;
     /** Whose bases a shared row shows: the base that he started the last play from. */
     chosenFrom?: number;
     sheet?: SheetRequest;
     actions: ScorerActions;
-}
-
-/** State that is forgotten as soon as `moment` changes. */
-function useStateDuring<Value>(moment: unknown): [Value | undefined, Dispatch<SetStateAction<Value | undefined>>] {
-    const [value, setValue] = useState<Value>();
-    const [seen, setSeen] = useState(moment);
-    if (seen !== moment) {
-        setSeen(moment);
-        setValue(undefined);
-    }
-    return [value, setValue];
 }
 
 const PITCH_KEYS = new Set<PadKey>(['ball', 'strike', 'foul']);
@@ -67,13 +59,17 @@ export function useScorer(game: Game): Scorer {
     const store = useAppStore();
     const ask = useAsk();
     const { now, steps } = foldGame(game);
-    const [refusal, setRefusal] = useStateDuring<Refusal>(game.journal);
-    const [tappedBase, setTappedBase] = useStateDuring<number>(game.journal);
-    const [chosenFrom, setChosenFrom] = useStateDuring<number>(steps.at(-1)?.id);
+    const [refusal, setRefusal] = useResettingState<Refusal>(game.journal);
+    const [tappedBase, setTappedBase] = useResettingState<number>(game.journal);
+    const [chosenFrom, setChosenFrom] = useResettingState<number>(steps.at(-1)?.id);
     const [sheet, setSheet] = useState<SheetRequest>();
+    // `seq` is the journal entry that the feedback describes. The next entry hides it.
+    const [latestFeedback, setLatestFeedback] = useState<Feedback & { seq?: number }>();
     const gameId = game.id;
 
     const actions = useMemo((): ScorerActions => {
+        const getStoredGame = (): Game | undefined => store.getState().games.records[gameId];
+        const showFeedback = (feedback: Feedback): void => setLatestFeedback({ ...feedback, seq: getStoredGame()?.journal.length });
         const record: ScorerActions['record'] = (source) => {
             store.dispatch(scoreInGame(gameId, source));
             haptics.confirm();
@@ -81,6 +77,10 @@ export function useScorer(game: Game): Scorer {
         const adjust: ScorerActions['adjust'] = (event) => {
             store.dispatch(recordInGame(gameId, event));
             haptics.select();
+        };
+        const openSheet: ScorerActions['openSheet'] = (request) => {
+            if (request.kind !== 'more' && getStoredGame()?.state === 'final') setRefusal('gameOver');
+            else setSheet(request);
         };
         const skipHalf = async (event: JournalEvent): Promise<void> => {
             const question = { title: t('live.skipHalf.title'), message: t('live.skipHalf.message') };
@@ -91,8 +91,9 @@ export function useScorer(game: Game): Scorer {
             record,
             adjust,
             pressKey: (key) => {
-                if (key === 'sub' || key === 'more') return setSheet(key === 'sub' ? { kind: 'menu' } : { kind: 'more' });
+                if (key === 'sub' || key === 'more') return openSheet(key === 'sub' ? { kind: 'menu' } : { kind: 'more' });
                 const press = store.dispatch(pressScoringKey(gameId, key));
+                if (press?.feedback) showFeedback(press.feedback);
                 if (press?.refusal) {
                     setRefusal(press.refusal);
                     setTappedBase(undefined);
@@ -101,7 +102,11 @@ export function useScorer(game: Game): Scorer {
                 else if (PITCH_KEYS.has(key)) haptics.tap();
                 else haptics.confirm();
             },
-            undo: () => adjust(UNDO),
+            undo: () => {
+                const gameBeforeUndo = getStoredGame();
+                adjust(UNDO);
+                if (gameBeforeUndo && foldGame(gameBeforeUndo).undoRevertsCorrection) showFeedback({ kind: 'correctionUndone' });
+            },
             redo: () => adjust(REDO),
             endGame: () => {
                 store.dispatch(recordInGame(gameId, END_GAME));
@@ -110,7 +115,7 @@ export function useScorer(game: Game): Scorer {
             },
             playOn: () => store.dispatch(continueGame(gameId)),
             tapRunner: ({ base, playerId }) => {
-                const latest = store.getState().games.records[gameId];
+                const latest = getStoredGame();
                 if (!latest || latest.state === 'final') return setRefusal('gameOver');
                 setTappedBase((open) => (open === base ? undefined : base));
                 setChosenFrom(lastPlayPanel(latest)?.runners.find((runner) => runner.playerId === playerId)?.from);
@@ -118,10 +123,11 @@ export function useScorer(game: Game): Scorer {
             },
             closeRunner: () => setTappedBase(undefined),
             chooseRunner: setChosenFrom,
-            openSheet: setSheet,
+            openSheet,
             closeSheet: () => setSheet(undefined),
         };
     }, [ask, gameId, setChosenFrom, setRefusal, setTappedBase, store, t]);
 
-    return { refusal, tappedRunner: tappedBase ? runnerOn(now, tappedBase) : undefined, chosenFrom, sheet, actions };
+    const feedback = latestFeedback?.seq === game.journal.length ? latestFeedback : undefined;
+    return { refusal, feedback, tappedRunner: tappedBase ? runnerOn(now, tappedBase) : undefined, chosenFrom, sheet, actions };
 }

@@ -1,4 +1,4 @@
-import { joinGame, spotOf, type GamePlayer } from '@rosinbook/shared/game';
+import { fillOpenPosition, joinGame, spotOf, type GamePlayer } from '@rosinbook/shared/game';
 import { createPlayer, FIELD_POSITIONS, typedNumberSchema, type Player } from '@rosinbook/shared/roster';
 import { nameSchema } from '@rosinbook/shared/schema';
 import { useState, type ReactElement } from 'react';
@@ -30,10 +30,14 @@ export function ArrivalSheet({ game, now, finish, onClose }: ViewProps): ReactEl
         ...players.filter(({ id }) => gone.includes(id)),
     ];
 
-    const arrive = (player: GamePlayer): void => finish((at) => joinGame(at, 'us', player, place === 'order'));
+    const recordArrival = (player: GamePlayer): void =>
+        finish(
+            (situation) => joinGame(situation, 'us', player, place === 'order'),
+            (situation) => (spotOf(situation.us, player.id) ? fillOpenPosition(situation, player.id) : undefined)
+        );
     const enrol = (player: Player): void => {
         dispatch(playerSaved(player));
-        arrive(player);
+        recordArrival(player);
     };
 
     return (
@@ -51,7 +55,7 @@ export function ArrivalSheet({ game, now, finish, onClose }: ViewProps): ReactEl
                         title={player.name ?? ''}
                         detail={spotOf(now.us, player.id) && t('people.arrival.returns')}
                         leading={<PlayerToken size={36} label={player.number ?? ''} uniform={uniform} />}
-                        onPress={() => arrive(player)}
+                        onPress={() => recordArrival(player)}
                     />
                 ))}
                 <ListRow icon="account-plus-outline" title={t('people.arrival.newcomer')} onPress={() => setNewcomerId(newId())} />

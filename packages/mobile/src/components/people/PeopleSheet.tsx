@@ -1,10 +1,13 @@
-import { currentBatter, fieldingSide, foldGame, playerNames, spotById, type Game } from '@rosinbook/shared/game';
+import { currentBatter, fieldingSide, foldGame, getBenchPlayers, playerNames, spotById, type Game } from '@rosinbook/shared/game';
+import { FIELD_POSITIONS } from '@rosinbook/shared/roster';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { haptics } from '../../services/haptics';
 import { recordInGame, type BuildEvent } from '../../state/games/thunks';
 import { useAppStore } from '../../state/hooks';
 import { ArrivalSheet } from './ArrivalSheet';
+import { CurrentBatterSheet } from './CurrentBatterSheet';
+import { FielderSheet } from './FielderSheet';
 import { LeaveSheet, WhoLeavesSheet } from './LeaveSheet';
 import { OrderSheet } from './OrderSheet';
 import { PeopleMenu } from './PeopleMenu';
@@ -28,8 +31,12 @@ function RequestedSheet({ request, ...view }: ViewProps & { request: PeopleReque
             if (spot) return <SpotSheet {...view} side={side} spot={spot} />;
             return side === 'us' ? <ArrivalSheet {...view} /> : <PeopleMenu {...view} />;
         }
+        case 'currentBatter':
+            return <CurrentBatterSheet {...view} />;
         case 'pitcher':
             return <PitcherSheet {...view} side={request.side ?? fieldingSide(now)} />;
+        case 'fielder':
+            return <FielderSheet {...view} position={request.position} />;
         case 'runner':
             return <RunnerSheet {...view} base={request.base} />;
         case 'order':
@@ -64,7 +71,11 @@ export function PeopleSheet({ game, request: first, onClose }: Props): ReactElem
         for (const event of events) store.dispatch(recordInGame(game.id, event));
         haptics.succeed();
         const after = foldGame(store.getState().games.records[game.id] ?? game).now;
-        if (now.us.field.P && !after.us.field.P) open({ kind: 'pitcher', side: 'us' });
+        const vacatedPosition = FIELD_POSITIONS.find((position) => now.us.field[position] && !after.us.field[position]);
+        // Without a continuous order, the leave sheet has already offered the bench.
+        const canFillFromBench = after.us.everyoneBats && getBenchPlayers(after.us).length > 0;
+        if (vacatedPosition === 'P') open({ kind: 'pitcher', side: 'us' });
+        else if (vacatedPosition && canFillFromBench) open({ kind: 'fielder', position: vacatedPosition });
         else if (request.kind === 'arrival' && request.next) open(request.next);
         else onClose();
     };

@@ -1,4 +1,4 @@
-import { currentBatter, newOpponent, substitute, type Side, type Spot } from '@rosinbook/shared/game';
+import { catchUp, currentBatter, joinGame, newOpponent, substitute, type Side, type Spot } from '@rosinbook/shared/game';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,7 +55,7 @@ export function Substitutes({
 
 /** A pinch hitter for the batter who is up, or a replacement for any other spot. */
 export function SpotSheet(props: Props): ReactElement {
-    const { game, now, nameOf, open, onClose, side, spot } = props;
+    const { game, now, nameOf, open, finish, onClose, side, spot } = props;
     const { t } = useTranslation();
     const { playerId } = spot;
     const name = nameOf(playerId);
@@ -65,8 +65,35 @@ export function SpotSheet(props: Props): ReactElement {
         router.navigate(`/game/${game.id}/opponent`);
     };
 
+    const appendOpponentBatter = (): void =>
+        finish(
+            (situation) => joinGame(situation, 'them', newOpponent(situation), true),
+            // A recorded pitch has pinned the plate appearance to the leadoff batter.
+            (situation) => catchUp(situation, { batter: situation.them.order.at(-1)?.id })
+        );
+
+    const isAtBat = spot === currentBatter(now);
+    const hasOpponentOrderWrapped = spot === now.them.order[0] && now.them.lastSpot !== undefined;
+    const otherBatterRow = isAtBat && (
+        <ListRow
+            icon="account-switch-outline"
+            title={t('people.spot.otherBatter')}
+            onPress={() => open({ kind: 'currentBatter' })}
+        />
+    );
+
     return (
-        <Sheet title={t(spot === currentBatter(now) ? 'people.spot.pinchHit' : 'people.spot.replace', { name })} onClose={onClose}>
+        <Sheet title={t(isAtBat ? 'people.spot.pinchHit' : 'people.spot.replace', { name })} onClose={onClose}>
+            {hasOpponentOrderWrapped && (
+                <Card rows>
+                    <ListRow
+                        icon="playlist-plus"
+                        title={t('people.opponent.append', { slot: now.them.order.length + 1 })}
+                        detail={t('people.opponent.appendDetail')}
+                        onPress={appendOpponentBatter}
+                    />
+                </Card>
+            )}
             {side === 'us' && freeSubstitutes(now, side).length === 0 ? (
                 <Notice message={t('people.spot.nobody')} />
             ) : (
@@ -74,6 +101,7 @@ export function SpotSheet(props: Props): ReactElement {
             )}
             {side === 'us' ? (
                 <Card rows>
+                    {otherBatterRow}
                     <ListRow
                         icon="account-plus-outline"
                         title={t('people.arrival.title')}
@@ -90,6 +118,7 @@ export function SpotSheet(props: Props): ReactElement {
             ) : (
                 <Card rows>
                     <IdentifyRow {...props} playerId={playerId} />
+                    {otherBatterRow}
                     <ListRow
                         icon="format-list-numbered"
                         title={t('people.opponent.title')}

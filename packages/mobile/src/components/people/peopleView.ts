@@ -1,11 +1,14 @@
 import type { Game, NameOf, Side, Situation, SpotId } from '@rosinbook/shared/game';
+import type { FieldPosition } from '@rosinbook/shared/roster';
 import type { BuildEvent } from '../../state/games/thunks';
 
 export type PeopleRequest =
     | { kind: 'menu' }
     | { kind: 'batter' }
+    | { kind: 'currentBatter' }
     /** The side in the field, unless it names one. */
     | { kind: 'pitcher'; side?: Side }
+    | { kind: 'fielder'; position: FieldPosition }
     | { kind: 'runner'; base: number }
     | { kind: 'spot'; spot: SpotId }
     | { kind: 'order' }

@@ -18,8 +18,15 @@ interface Props {
     size?: TableSize;
 }
 
+/** `score` is rebuilt for every journal entry, though few entries change it. The props are a few dozen plain values. */
+const arePropsEqual = (previous: Props, next: Props): boolean => JSON.stringify(previous) === JSON.stringify(next);
+
 /** Runs by inning, for a navy ground. Extra innings scroll between the names and R H E, which stay put. */
-export function LineScoreTable({ score: { rows, current }, names, size = 'regular' }: Props): ReactElement {
+export const LineScoreTable = memo(function LineScoreTable({
+    score: { rows, current },
+    names,
+    size = 'regular',
+}: Props): ReactElement {
     const { t } = useTranslation();
     const innings = useRef<ScrollView>(null);
     const [away, home] = rows;
@@ -65,7 +72,7 @@ export function LineScoreTable({ score: { rows, current }, names, size = 'regula
             </View>
         </View>
     );
-}
+}, arePropsEqual);
 
 interface ColumnProps {
     inning: number;

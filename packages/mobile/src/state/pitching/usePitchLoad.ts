@@ -1,4 +1,12 @@
-import { currentPitcher, fieldingSide, foldGame, pitchCountOf, type Game } from '@rosinbook/shared/game';
+import {
+    currentPitcher,
+    fieldingSide,
+    foldGame,
+    pitchCountOf,
+    workloadsOf,
+    type Game,
+    type Workload,
+} from '@rosinbook/shared/game';
 import type { Translate } from '@rosinbook/shared/i18n';
 import { armOn, type Arm, type PitchLimits } from '@rosinbook/shared/pitching';
 import { useTranslation } from 'react-i18next';
@@ -48,7 +56,9 @@ export function usePitchLoad(game: Game): PitchLoad {
     const ourArm = useAppSelector((state) => selectArms(state, game.teamId, day)[playerId]);
     if (!limits) return { count: pitchesText(inGame.total, inGame.atLeast, t), tone: 'primary' };
 
-    const arm = ourArm ?? armOn(day, [{ ...inGame, playerId, day, inningsCaught: 0 }], limits);
+    // In a resumed game, `inGame` includes the pitches of earlier days, which do not count towards the daily maximum.
+    const isCurrentWorkload = (workload: Workload): boolean => workload.playerId === playerId && workload.day === day;
+    const arm = ourArm ?? armOn(day, workloadsOf(game, fieldingSide(now)).filter(isCurrentWorkload), limits);
     const span = arm.pitches === inGame.total ? 'inGame' : 'inDay';
     return {
         count: t(`pitching.${span}.${arm.atLeast ? 'atLeast' : 'exact'}`, { pitches: arm.pitches, limit: limits.dailyMaximum }),

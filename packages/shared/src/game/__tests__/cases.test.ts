@@ -83,6 +83,10 @@ describe('straight after the third out', () => {
         expect(s.batting(UNASSIGNED).r).toBe(1);
     });
 
+    test('Run reports which half received the run', () => {
+        expect(pressKey(new Scorer().quietHalves(1).game, 'run').feedback).toEqual({ kind: 'runAddedToPreviousHalf' });
+    });
+
     test('Run scores a runner ahead of a tag, but not on the batter’s out', () => {
         const tagged = new Scorer().tap('out', 'out', 'triple', 'walk').runner(1, 'caughtStealing').tap('run');
         expect([tagged.now.us.runs, tagged.now.half, tagged.batting('cal').sb]).toEqual([1, 'bottom', 0]);

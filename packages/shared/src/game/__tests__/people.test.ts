@@ -3,6 +3,7 @@ import {
     changeDefense,
     changePitcher,
     editGame,
+    fillOpenPosition,
     joinGame,
     leaveGame,
     newOpponent,
@@ -15,7 +16,7 @@ import {
     UNASSIGNED,
     UNDO,
 } from '..';
-import { NINE, Scorer } from './support/Scorer';
+import { BENCH, NINE, Scorer } from './support/Scorer';
 
 const order = ({ now }: Scorer) => now.us.order.map(({ playerId }) => playerId);
 
@@ -120,4 +121,25 @@ test('home and away swap only before the first pitch', () => {
     expect([s.game.homeAway, s.now.batting]).toEqual(['home', 'them']);
     s.tap('ball');
     expect([canSwapHomeAway(s.game), editGame(s.game, { homeAway: 'away' }).homeAway]).toEqual([false, 'home']);
+});
+
+describe('fillOpenPosition', () => {
+    function createScorerWithout(absentIds: string[]) {
+        const scorer = new Scorer({ order: NINE.slice(0, 8) });
+        for (const playerId of absentIds) scorer.record(leaveGame('us', playerId, false));
+        return scorer;
+    }
+
+    test('gives the only open position to the ninth player', () => {
+        const scorer = createScorerWithout(BENCH);
+        expect(scorer.record(fillOpenPosition(scorer.now, 'ida')).now.us.field.RF).toBe('ida');
+    });
+
+    test('returns undefined when another player could take the position', () => {
+        expect(fillOpenPosition(createScorerWithout([]).now, 'ida')).toBeUndefined();
+    });
+
+    test('returns undefined when two positions are open', () => {
+        expect(fillOpenPosition(createScorerWithout([...BENCH, 'hal']).now, 'ida')).toBeUndefined();
+    });
 });

@@ -177,6 +177,15 @@ describe('pitch counts', () => {
         expect(s.record(catchUp(s.now, { outs: 1, strikes: 0 })).pitcher('ann').count).toMatchObject({ total: 1, atLeast: true });
     });
 
+    test('a total corrected after a resumption counts on the day of the outing', () => {
+        const scorer = inField().tap('ball', 'out').record(SUSPEND_GAME).record(resumeGameOn('2027-04-09'));
+        scorer.record(changePitcher(scorer.now, 'us', scorer.player('jon'))).tap('out');
+        scorer.record(correctPitchTotal('us', 'ann', 40));
+        expect(workloadsOf(scorer.game).filter(({ playerId }) => playerId === 'ann')).toMatchObject([
+            { day: '2027-04-05', total: 40 },
+        ]);
+    });
+
     test('a resumed game counts each pitch on the day it was thrown', () => {
         const s = inField().tap('ball', 'out').record(SUSPEND_GAME).record(resumeGameOn('2027-04-09')).tap('ball', 'ball', 'out');
         expect(workloadsOf(s.game).map(({ playerId, day, total, inningsCaught }) => [playerId, day, total, inningsCaught])).toEqual(

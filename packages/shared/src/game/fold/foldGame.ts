@@ -13,6 +13,8 @@ export interface Fold {
     steps: readonly Step[];
     canUndo: boolean;
     canRedo: boolean;
+    /** The next Undo reverts an edit, insertion or deletion instead of removing the latest event. */
+    undoRevertsCorrection: boolean;
     resumptions: History['resumptions'];
 }
 
@@ -66,9 +68,11 @@ export function foldGame({ setup, journal }: Scoresheet): Fold {
     const histories = historiesOf(memory, journal);
     const history = histories.at(-1) ?? EMPTY_HISTORY;
     const steps = stepsOf(memory, history.last);
-    const { state, undo, redo, resumptions } = history;
+    const { state, last, undo, redo, resumptions } = history;
     const now = steps.at(-1)?.after ?? memory.opening;
-    const fold = { state, now, steps, canUndo: undo !== undefined, canRedo: redo !== undefined, resumptions };
+    const canUndo = undo !== undefined;
+    const undoRevertsCorrection = canUndo && undo.last !== last?.previous;
+    const fold = { state, now, steps, canUndo, canRedo: redo !== undefined, undoRevertsCorrection, resumptions };
     memory.latest = { journal, histories, steps };
     memory.folds.set(journal, fold);
     return fold;

@@ -18,7 +18,7 @@ import { batterMove, hitBases, outsOn } from '../model/results';
 import { type GamePlayer, otherSide } from '../model/setup';
 import type { LogRow } from '../reports/playLog';
 import { asEvent } from './defaultPlays';
-import { changePitcher, substitute } from './people';
+import { changePitcher, joinGame, substitute } from './people';
 import { insteadOf } from './variant';
 
 /** The row's own events. The pitches before a runner's third out belong to a batter, not to that play. */
@@ -99,6 +99,12 @@ export function correctPitcher(row: LogRow, playerId: string): JournalEvent {
 export function missedPitchingChange(game: Scoresheet, row: LogRow, player: GamePlayer): JournalEvent {
     const start = startOf(row);
     return insertEvent(start, changePitcher(situationBefore(game, start), otherSide(row.step.before.batting), player));
+}
+
+/** Adds `player` to the batting order before `row`, for an arrival that was entered too late. */
+export function insertArrivalBefore(row: LogRow, player: GamePlayer): JournalEvent {
+    const { before } = row.step;
+    return insertEvent(startOf(row), joinGame(before, before.batting, player, true));
 }
 
 /** The pitches that still fit before this row's own. */

@@ -1,5 +1,5 @@
 import type { Formation } from '../../lineup';
-import { type Position, POSITIONS } from '../../roster';
+import { FIELD_POSITIONS, type Position, POSITIONS } from '../../roster';
 import { currentBatter, newSpotId, spotById, spotOf } from '../fold/battingOrder';
 import { runnerOn, type SideState, type Situation, type Spot } from '../fold/situation';
 import { type GameEvent, MAX_PITCH_TOTAL, type SubEvent } from '../model/events';
@@ -16,6 +16,10 @@ export const presentPlayers = (side: SideState): GamePlayer[] => side.players.fi
 
 /** Those who can take a spot in the order, replaced starters included. */
 export const substitutesOf = (side: SideState): GamePlayer[] => presentPlayers(side).filter(({ id }) => !spotOf(side, id));
+
+/** The present players who have no position. */
+export const getBenchPlayers = (side: SideState): GamePlayer[] =>
+    presentPlayers(side).filter(({ id }) => !positionIn(side.field, id));
 
 /** Only the name and number, and only of those whom the game does not know just so. */
 function news(side: SideState, players: readonly GamePlayer[]): GamePlayer[] | undefined {
@@ -117,6 +121,16 @@ export function changePitcher(now: Situation, side: Side, player: GamePlayer): S
 /** A late arrival bats last, or waits on the bench. Someone who had left gets his spot back. */
 export function joinGame(now: Situation, side: Side, player: GamePlayer, bats: boolean): GameEvent {
     return { type: 'JOIN', side, playerId: player.id, bats, players: news(now[side], [player]) };
+}
+
+/** Assigns the only open position to `playerId`. Returns undefined unless `playerId` is the only player without a position. */
+export function fillOpenPosition(now: Situation, playerId: string): SubEvent | undefined {
+    const { field } = now.us;
+    const [openPosition, ...otherOpenPositions] = FIELD_POSITIONS.filter((position) => !field[position]);
+    const [benchPlayer, ...otherBenchPlayers] = getBenchPlayers(now.us);
+    const isAmbiguous = otherOpenPositions.length > 0 || otherBenchPlayers.length > 0;
+    if (!openPosition || benchPlayer?.id !== playerId || isAmbiguous) return undefined;
+    return changeDefense(now, 'us', { field: { ...field, [openPosition]: playerId } });
 }
 
 export const leaveGame = (side: Side, playerId: string, out: boolean): GameEvent => ({ type: 'LEAVE', side, playerId, out });

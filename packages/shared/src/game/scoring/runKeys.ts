@@ -11,9 +11,16 @@ import { moveRunner } from './moveRunner';
 /** Worded by `plays.refusals.<refusal>`. */
 export type Refusal = 'gameOver' | 'noRunOnThirdOut' | 'noRunToCredit';
 
+/** A change that the last play's description does not show. Its text key is `live.feedback.<kind>`. */
+export interface Feedback {
+    kind: 'rbiCredited' | 'runAddedToPreviousHalf' | 'correctionUndone';
+    playerId?: string;
+}
+
 /** `askFirst`: the half that would end has not begun. */
 export type KeyPress =
-    { event: JournalEvent; askFirst?: boolean; refusal?: never } | { refusal: Refusal; event?: never; askFirst?: never };
+    | { event: JournalEvent; askFirst?: boolean; feedback?: Feedback; refusal?: never }
+    | { refusal: Refusal; event?: never; askFirst?: never; feedback?: never };
 
 const leadRunnerOf = (play: PlayEvent): Move | undefined => play.moves.find((move) => !move.out && move.to < HOME);
 
@@ -42,7 +49,10 @@ export function pressRun({ now, steps }: Fold): KeyPress {
     const lead = last.play && leadRunnerOf(last.play);
     if (last.play && lead) return scoreOnPlay(last, last.play, lead);
     const side = last.before.batting;
-    return { event: insertEvent(last.id, last.play ? { type: 'RUN', side } : leadRunnerScores(last.before)) };
+    return {
+        event: insertEvent(last.id, last.play ? { type: 'RUN', side } : leadRunnerScores(last.before)),
+        feedback: { kind: 'runAddedToPreviousHalf' },
+    };
 }
 
 function creditRun(step: Step, batterId: string): KeyPress | undefined {
@@ -50,8 +60,9 @@ function creditRun(step: Step, batterId: string): KeyPress | undefined {
     const run = step.runs.findLast(({ rbiTo }) => rbiTo === undefined);
     const ownBatter = play && play.type !== 'RUNNERS' ? (play.batterId ?? UNASSIGNED) : before.lastBatterId;
     const rbi = ownBatter === batterId || batterId;
-    if (event.type === 'RUN') return { event: editEvent(step.id, { ...event, rbi }) };
-    return play && run && { event: editEvent(step.id, withRbi(play, run.base, rbi)) };
+    const feedback: Feedback = { kind: 'rbiCredited', playerId: batterId };
+    if (event.type === 'RUN') return { event: editEvent(step.id, { ...event, rbi }), feedback };
+    return play && run && { event: editEvent(step.id, withRbi(play, run.base, rbi)), feedback };
 }
 
 export function pressRbi({ now, steps }: Fold): KeyPress {

@@ -49,6 +49,7 @@ export const games = {
         openPositions: 'Nobody at {{positions}}. You can still play, and add players as they arrive.',
         noPlayers: 'With no players, the game keeps the score but nobody’s stats.',
         notToday: 'This is not today. Pitchers’ rest will count from this date.',
+        runsRange: 'Enter a number from 0 to 99.',
     },
     edit: {
         title: 'Edit game',

@@ -47,7 +47,6 @@ export const live = {
     batter: {
         title: 'At bat',
         slot: 'At bat · {{slot}} of {{of}}',
-        today: '{{hits}} for {{atBats}} · {{turns}}',
         firstTurn: 'First time up',
         onDeck: 'On deck: {{name}}',
         hint: 'Changes the batter',
@@ -75,5 +74,10 @@ export const live = {
         edit: 'Edit game',
         suspend: 'Suspend game',
         end: 'End game',
+    },
+    feedback: {
+        rbiCredited: 'RBI credited to {{name}}.',
+        runAddedToPreviousHalf: 'Run added to the half that just ended.',
+        correctionUndone: 'Your last correction was undone.',
     },
 };

@@ -14,9 +14,11 @@ export const people = {
     spot: {
         pinchHit: 'Pinch hit for {{name}}',
         replace: 'Replace {{name}}',
-        newBatter: 'New batter',
+        newBatter: 'New pinch hitter',
         reentry: 'Re-entry',
         nobody: 'Nobody is free: everyone here is already in the order or on base.',
+        otherBatter: 'Someone else is up',
+        otherBatterHint: 'The order goes on from the batter you pick.',
     },
     runner: {
         title: 'Run for {{name}}',
@@ -70,5 +72,7 @@ export const people = {
         optional: 'Numbers and names are optional.',
         identify: 'Number and name for {{name}}',
         remove: 'Remove batter {{slot}}',
+        append: 'Add batter {{slot}}',
+        appendDetail: 'Their order is longer, and this batter is up.',
     },
 };

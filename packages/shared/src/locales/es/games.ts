@@ -52,6 +52,7 @@ export const games: Translation<typeof english> = {
         openPositions: 'Nadie en {{positions}}. Puedes jugar así y agregar a quienes lleguen.',
         noPlayers: 'Sin jugadores se guarda el marcador, pero no las estadísticas.',
         notToday: 'No es hoy. El descanso de los lanzadores contará desde esta fecha.',
+        runsRange: 'Escribe un número del 0 al 99.',
     },
     edit: {
         title: 'Editar juego',

@@ -50,7 +50,6 @@ export const live: Translation<typeof english> = {
     batter: {
         title: 'Al bate',
         slot: 'Al bate · {{slot}} de {{of}}',
-        today: 'De {{atBats}}-{{hits}} · {{turns}}',
         firstTurn: 'Primer turno',
         onDeck: 'Sigue: {{name}}',
         hint: 'Cambia al bateador',
@@ -78,5 +77,10 @@ export const live: Translation<typeof english> = {
         edit: 'Editar juego',
         suspend: 'Suspender juego',
         end: 'Terminar juego',
+    },
+    feedback: {
+        rbiCredited: 'Carrera impulsada para {{name}}.',
+        runAddedToPreviousHalf: 'Carrera sumada a la media entrada que acaba de terminar.',
+        correctionUndone: 'Se deshizo tu última corrección.',
     },
 };

@@ -17,9 +17,11 @@ export const people: Translation<typeof english> = {
     spot: {
         pinchHit: 'Bateador emergente por {{name}}',
         replace: 'Sustituir a {{name}}',
-        newBatter: 'Nuevo bateador',
+        newBatter: 'Nuevo bateador emergente',
         reentry: 'Reingreso',
         nobody: 'No hay nadie libre: todos están en el orden de bateo o en base.',
+        otherBatter: 'Batea otro jugador',
+        otherBatterHint: 'El orden sigue desde el bateador que elijas.',
     },
     runner: {
         title: 'Corredor por {{name}}',
@@ -73,5 +75,7 @@ export const people: Translation<typeof english> = {
         optional: 'El número y el nombre son opcionales.',
         identify: 'Número y nombre de {{name}}',
         remove: 'Quitar al bateador {{slot}}',
+        append: 'Añadir bateador {{slot}}',
+        appendDetail: 'Su orden es más largo y le toca a este bateador.',
     },
 };

@@ -30,7 +30,7 @@ export const rules: Translation<typeof english> = {
     earnedRuns: {
         title: 'Carreras limpias',
         simple: {
-            title: 'Sencillo',
+            title: 'Simple',
             detail: 'Si hay un error en la media entrada, todas sus carreras son sucias.',
         },
         rulebook: {

@@ -52,6 +52,7 @@ export const games: Translation<typeof english> = {
         openPositions: '{{positions}}が空いています。このまま始めて、到着した選手を追加できます。',
         noPlayers: '選手がいないと、得点だけが残り個人成績は残りません。',
         notToday: '今日の日付ではありません。投手の休養日はこの日から数えます。',
+        runsRange: '0〜99の得点を入力してください。',
     },
     edit: {
         title: '試合を編集',

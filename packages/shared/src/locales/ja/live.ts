@@ -50,7 +50,6 @@ export const live: Translation<typeof english> = {
     batter: {
         title: '打席',
         slot: '打席 · {{slot}}番 / {{of}}人',
-        today: '{{atBats}}打数{{hits}}安打 · {{turns}}',
         firstTurn: '第1打席',
         onDeck: '次打者：{{name}}',
         hint: '打者を交代します',
@@ -77,5 +76,10 @@ export const live: Translation<typeof english> = {
         edit: '試合を編集',
         suspend: '試合を中断',
         end: '試合終了',
+    },
+    feedback: {
+        rbiCredited: '{{name}}に打点を記録しました。',
+        runAddedToPreviousHalf: '直前の攻撃に1点を追加しました。',
+        correctionUndone: '直前の修正を取り消しました。',
     },
 };

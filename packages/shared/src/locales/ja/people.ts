@@ -17,9 +17,11 @@ export const people: Translation<typeof english> = {
     spot: {
         pinchHit: '{{name}}に代打',
         replace: '{{name}}を交代',
-        newBatter: '新しい打者',
+        newBatter: '新しい代打',
         reentry: '再出場',
         nobody: '交代できる選手がいません。全員が打順に入っているか、塁に出ています。',
+        otherBatter: '別の打者の打席',
+        otherBatterHint: '選んだ打者から打順が続きます。',
     },
     runner: {
         title: '{{name}}に代走',
@@ -72,5 +74,7 @@ export const people: Translation<typeof english> = {
         optional: '背番号と名前は省略できます。',
         identify: '{{name}}の背番号と名前',
         remove: '{{slot}}番打者を削除',
+        append: '{{slot}}番打者を追加',
+        appendDetail: '相手の打順が続き、この打者が打席に入ります。',
     },
 };

@@ -52,6 +52,7 @@ export const games: Translation<typeof english> = {
         openPositions: '빈 자리: {{positions}}. 그대로 시작하고 선수가 오면 추가할 수 있습니다.',
         noPlayers: '선수가 없으면 점수만 남고 개인 기록은 남지 않습니다.',
         notToday: '오늘이 아닙니다. 투수 휴식일은 이 날짜부터 계산됩니다.',
+        runsRange: '0부터 99까지의 점수를 입력하세요.',
     },
     edit: {
         title: '경기 수정',

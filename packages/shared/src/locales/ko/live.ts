@@ -50,7 +50,6 @@ export const live: Translation<typeof english> = {
     batter: {
         title: '타석',
         slot: '타석 · {{slot}}번 / {{of}}명',
-        today: '{{atBats}}타수 {{hits}}안타 · {{turns}}',
         firstTurn: '첫 타석',
         onDeck: '다음 타자: {{name}}',
         hint: '타자를 교체합니다',
@@ -77,5 +76,10 @@ export const live: Translation<typeof english> = {
         edit: '경기 수정',
         suspend: '경기 일시 중단',
         end: '경기 종료',
+    },
+    feedback: {
+        rbiCredited: '{{name}}에게 타점을 기록했습니다.',
+        runAddedToPreviousHalf: '방금 끝난 공격에 1점을 추가했습니다.',
+        correctionUndone: '마지막 수정을 취소했습니다.',
     },
 };

@@ -17,9 +17,11 @@ export const people: Translation<typeof english> = {
     spot: {
         pinchHit: '{{name}} 대신 대타',
         replace: '{{name}} 교체',
-        newBatter: '새 타자',
+        newBatter: '새 대타',
         reentry: '재출전',
         nobody: '교체할 선수가 없습니다. 모두 타순에 있거나 주자로 나가 있습니다.',
+        otherBatter: '다른 타자의 차례',
+        otherBatterHint: '선택한 타자부터 타순이 이어집니다.',
     },
     runner: {
         title: '{{name}} 대신 주자',
@@ -72,5 +74,7 @@ export const people: Translation<typeof english> = {
         optional: '등번호와 이름은 비워 둬도 됩니다.',
         identify: '{{name}} 등번호와 이름',
         remove: '{{slot}}번 타자 삭제',
+        append: '{{slot}}번 타자 추가',
+        appendDetail: '상대 타순이 더 길고, 이 타자의 차례입니다.',
     },
 };

@@ -52,6 +52,7 @@ export const games: Translation<typeof english> = {
         openPositions: '{{positions}} 還沒有人。可以先開賽，球員到場後再加入。',
         noPlayers: '沒有球員時只會記錄比分，不會有個人數據。',
         notToday: '這不是今天。投手的休息天數會從這一天起算。',
+        runsRange: '請輸入 0 到 99 的分數。',
     },
     edit: {
         title: '編輯比賽',

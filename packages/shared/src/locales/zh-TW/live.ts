@@ -50,7 +50,6 @@ export const live: Translation<typeof english> = {
     batter: {
         title: '打擊',
         slot: '打擊 · 第{{slot}}棒 / {{of}}人',
-        today: '{{atBats}}打數{{hits}}安打 · {{turns}}',
         firstTurn: '首打席',
         onDeck: '下一棒：{{name}}',
         hint: '更換打者',
@@ -77,5 +76,10 @@ export const live: Translation<typeof english> = {
         edit: '編輯比賽',
         suspend: '暫停比賽',
         end: '結束比賽',
+    },
+    feedback: {
+        rbiCredited: '打點已記給{{name}}。',
+        runAddedToPreviousHalf: '已在剛結束的半局加上1分。',
+        correctionUndone: '已復原上一次的更正。',
     },
 };

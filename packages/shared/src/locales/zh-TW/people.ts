@@ -17,9 +17,11 @@ export const people: Translation<typeof english> = {
     spot: {
         pinchHit: '替 {{name}} 代打',
         replace: '換下 {{name}}',
-        newBatter: '新打者',
+        newBatter: '新的代打',
         reentry: '再上場',
         nobody: '沒有可替換的球員：所有人都已在打序中或在壘上。',
+        otherBatter: '輪到其他打者',
+        otherBatterHint: '棒次會從你選的打者繼續。',
     },
     runner: {
         title: '替 {{name}} 代跑',
@@ -72,5 +74,7 @@ export const people: Translation<typeof english> = {
         optional: '背號與姓名都可以不填。',
         identify: '{{name}} 的背號與姓名',
         remove: '移除第 {{slot}} 棒',
+        append: '新增第{{slot}}棒',
+        appendDetail: '對手的打序較長，現在輪到這位打者。',
     },
 };

@@ -1,4 +1,5 @@
 import type { NameOf, SideBox } from '@rosinbook/shared/game';
+import { formatPlayerCounts } from '@rosinbook/shared/scoreboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../common';
@@ -9,18 +10,15 @@ const NOTED = ['hr', 'triple', 'double', 'sb', 'cs', 'hbp', 'sf', 'sh'] as const
 /** What a box score prints under its tables. */
 export function BoxNotes({ box, nameOf }: { box: SideBox; nameOf: NameOf }): ReactElement {
     const { t } = useTranslation();
-    const credit = (tallies: [playerId: string, times: number][]): string =>
-        tallies
-            .filter(([, times]) => times > 0)
-            .map(([playerId, times]) => (times > 1 ? `${nameOf(playerId)} (${times})` : nameOf(playerId)))
-            .join(', ');
-
     const notes: Term[] = [
         ...NOTED.map((figure): Term => [
             t(`spectator.box.notes.${figure}`),
-            credit(box.batting.map(({ playerId, line }) => [playerId, line[figure]])),
+            formatPlayerCounts(
+                box.batting.map(({ playerId, line }) => [playerId, line[figure]]),
+                nameOf
+            ),
         ]),
-        [t('spectator.box.notes.errors'), credit(Object.entries(box.errors))],
+        [t('spectator.box.notes.errors'), formatPlayerCounts(Object.entries(box.errors), nameOf)],
         [t('spectator.box.notes.leftOnBase'), String(box.leftOnBase)],
     ];
     return (

@@ -11,7 +11,7 @@ type TypedFacts = Omit<GameFacts, 'finalScore'> & { finalScore: Record<Side, str
 export type GameFormControl = Control<TypedFacts, unknown, GameFacts>;
 
 const factsSchema = z.object({ opponent: nameSchema, date: wallClockSchema, homeAway: z.enum(HOME_AWAY) });
-const runsSchema = typedCountSchema(0, MAX_FINAL_SCORE, 'common.errors.numberRange');
+const runsSchema = typedCountSchema(0, MAX_FINAL_SCORE, 'games.setup.runsRange');
 const scoreOnlySchema = factsSchema.extend({ finalScore: z.object({ us: runsSchema, them: runsSchema }) });
 const scoredSchema = factsSchema.extend({ finalScore: z.custom<TypedFacts['finalScore']>().transform(() => undefined) });
 

@@ -1,15 +1,6 @@
-import {
-    boxScore,
-    foldGame,
-    playerNames,
-    SIDES,
-    type Game,
-    type NameOf,
-    type PitchingLine,
-    type Side,
-    type SideBox,
-} from '@rosinbook/shared/game';
-import { battingColumn, pitchingColumn, type StatColumn } from '@rosinbook/shared/stats';
+import { boxScore, foldGame, playerNames, SIDES, type Game, type NameOf, type Side, type SideBox } from '@rosinbook/shared/game';
+import { formatPlayerCounts } from '@rosinbook/shared/scoreboard';
+import { battingColumn, pitchingColumn } from '@rosinbook/shared/stats';
 import { space } from '@rosinbook/shared/theme';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,29 +11,22 @@ import { AppText, Columns, SectionLabel, Segmented } from '../../common';
 import { RestAfterGame } from '../../pitching/RestAfterGame';
 import { StatTable } from '../../stats/StatTable';
 
-type CountedLine = PitchingLine & { atLeast: boolean };
-
 const BATTING_COLUMNS = (['ab', 'r', 'h', 'rbi', 'bb', 'so'] as const).map(battingColumn);
-const PITCHING_COLUMNS: StatColumn<CountedLine>[] = [
-    ...(['ip', 'h', 'r', 'er', 'bb', 'so'] as const).map(pitchingColumn),
-    { ...pitchingColumn('pitches'), text: ({ pitches, atLeast }) => (atLeast ? `${pitches}+` : String(pitches)) },
-];
+const PITCHING_COLUMNS = (['ip', 'h', 'r', 'er', 'bb', 'so', 'pitches'] as const).map(pitchingColumn);
 const NOTED_FIGURES = ['double', 'triple', 'hr', 'hbp', 'sf', 'sh', 'sb', 'cs'] as const;
 
 /** What a newspaper prints under the table: "2B Ortiz (2), Kim". */
 function BoxNotes({ box, nameOf }: { box: SideBox; nameOf: NameOf }): ReactElement {
     const { t } = useTranslation();
-    const credits = (counts: [playerId: string, count: number][]): string =>
-        counts
-            .filter(([, count]) => count > 0)
-            .map(([playerId, count]) => (count > 1 ? `${nameOf(playerId)} (${count})` : nameOf(playerId)))
-            .join(', ');
     const notes = [
         ...NOTED_FIGURES.map((figure) => ({
             head: t(`baseball.batting.${figure}`),
-            text: credits(box.batting.map(({ playerId, line }) => [playerId, line[figure]])),
+            text: formatPlayerCounts(
+                box.batting.map(({ playerId, line }) => [playerId, line[figure]]),
+                nameOf
+            ),
         })),
-        { head: t('games.summary.errors'), text: credits(Object.entries(box.errors)) },
+        { head: t('games.summary.errors'), text: formatPlayerCounts(Object.entries(box.errors), nameOf) },
         { head: t('games.summary.leftOnBase'), text: String(box.leftOnBase) },
     ];
     return (
