@@ -40,7 +40,10 @@ export function gameBeforeFirstPitch({ date, innings, home, steps }: RealGame): 
     return recordEvent(draft, START_GAME);
 }
 
-/** What a scorer does to enter the game. Of the substitutions, only those that change our batting order matter. */
+/**
+ * The actions that enter `real`. It omits what cannot change the line score or our batting lines:
+ * pitches after the first inning, and substitutions outside our batting order.
+ */
 export function scoringScript(real: RealGame): { actions: Action[]; game: Game } {
     let game = gameBeforeFirstPitch(real);
     const actions: Action[] = [];
@@ -51,6 +54,7 @@ export function scoringScript(real: RealGame): { actions: Action[]; game: Game }
             actions.push(...plan.taps.map((tap) => ({ ...tap, betweenPitches: step.play === 'runners' })));
             game = plan.game;
         } else if ('pitch' in step) {
+            if (now.inning > 1) continue;
             actions.push(step);
             game = recordEvent(game, eventFor(now, step));
         } else if ('place' in step) {
