@@ -8,7 +8,7 @@ import {
     type RosterTable,
     type RowEdit,
 } from '@rosinbook/shared/rosterImport';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useActiveTeam, useTeamSelector } from '../../hooks/useActiveTeam';
@@ -18,6 +18,9 @@ import { selectAllPlayers } from '../../state/players/selectors';
 import { Button, Card, Columns, Footer, ListRow, Notice, ScrollBody } from '../common';
 import { ColumnMapCard } from './ColumnMapCard';
 import { PreviewRow } from './PreviewRow';
+
+/** Enough rows to fill a tablet. The others render after the first paint. */
+const INITIAL_ROW_COUNT = 20;
 
 interface Props {
     initialTable: RosterTable;
@@ -34,6 +37,7 @@ export function ImportPreview({ initialTable, onCancel, onImport }: Props): Reac
     const [edits, setEdits] = useState<Record<number, RowEdit>>({});
     const { playerRows, skippedRows } = useMemo(() => extractPlayers(table), [table]);
     const plannedRows = planImport(playerRows, teamPlayers, edits);
+    const renderedRowCount = useDeferredValue(plannedRows.length, INITIAL_ROW_COUNT);
     const errorCount = plannedRows.filter((row) => row.numberError).length;
     const importCount = plannedRows.filter(shouldSaveRow).length;
 
@@ -55,7 +59,7 @@ export function ImportPreview({ initialTable, onCancel, onImport }: Props): Reac
 
     const playersColumn = (
         <Card title={t('data.import.players', { count: plannedRows.length })} rows>
-            {plannedRows.map((row) => (
+            {plannedRows.slice(0, renderedRowCount).map((row) => (
                 // The number input is uncontrolled, so it must remount when the number column changes.
                 <PreviewRow
                     key={`${table.columnMap.number} ${row.rowIndex}`}
