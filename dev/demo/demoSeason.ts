@@ -16,11 +16,17 @@ import { starterTactic } from '@rosinbook/shared/tactics';
 import { toDay, type Day, type WallClock } from '@rosinbook/shared/time';
 import { demoEvents, GAMES_A_SEASON, opponentOf, pastGameDates } from './demoSchedule';
 import { FOXES, FOXES_PLAYERS } from './foxes';
+import { createPlannedLineup } from './foxesPlan';
 import { simulateGame } from './simulateGame';
 
 const RULES: GameRules = { ...DEFAULT_GAME_RULES, innings: 6, mercy: [{ runs: 10, afterInning: 4 }] };
 const STARTING_PITCHERS = ['tanaka', 'lin'];
-const BLANK_LINEUP = createLineup({ id: 'saturday', teamId: FOXES.id, name: 'Saturday starters', updatedAt: FOXES.createdAt });
+const BLANK_LINEUP = createLineup({
+    id: 'saturday',
+    teamId: FOXES.id,
+    name: 'Saturday starters',
+    updatedAt: '2026-02-02T17:00:00.000Z',
+});
 
 interface Options {
     /** Final games, thirty to a season. `game-1` is the latest. */
@@ -65,7 +71,7 @@ function rateEveryone(game: Game): Game {
     }, game);
 }
 
-/** The Riverside Foxes with a saved lineup, a schedule and simulated games: the same for the same options. */
+/** The Riverside Foxes with two saved lineups, a schedule and simulated games: the same for the same options. */
 export function demoSeason(options: Options = {}): Pick<RecordSet, 'team' | 'player' | 'lineup' | 'game' | 'event' | 'tactic'> {
     const { games = GAMES_A_SEASON, today = toDay(new Date()), inProgress } = options;
     const game = pastGameDates(games, today).map((date, index) =>
@@ -78,7 +84,7 @@ export function demoSeason(options: Options = {}): Pick<RecordSet, 'team' | 'pla
     return {
         team: [{ ...FOXES, rules: RULES, pitchLimits: presetLimits('11-12') }],
         player: FOXES_PLAYERS,
-        lineup: [autoLineup(BLANK_LINEUP, FOXES_PLAYERS)],
+        lineup: [autoLineup(BLANK_LINEUP, FOXES_PLAYERS), createPlannedLineup()],
         game,
         event: demoEvents(today),
         tactic: [starterTactic('bunt', { id: 'bunt', teamId: FOXES.id, name: 'Bunt coverage', updatedAt: FOXES.createdAt })],

@@ -43,7 +43,8 @@ export function setDhBatsForPitcher(lineup: Lineup, roster: readonly Player[], d
     return changeLineup(lineup, { dhBatsForPitcher }, roster);
 }
 
-/** A fresh start: those placed next bat in the order they are placed. */
+/** Empties the field in every inning. The players assigned next bat in the order of their assignment. */
 export function clearField(lineup: Lineup, roster: readonly Player[]): Lineup {
-    return { ...changeLineup(lineup, { slots: {} }, roster), vacatedSpots: [] };
+    const laterInnings = lineup.laterInnings?.map(() => ({ slots: {}, locked: [] }));
+    return { ...changeLineup(lineup, { slots: {}, laterInnings }, roster), vacatedSpots: [] };
 }

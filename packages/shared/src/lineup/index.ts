@@ -17,5 +17,5 @@ export {
 export * from './lineupAsText';
 export * from './lineupSchema';
 export * from './planSchema';
-export { reconcileLineup } from './reconcile';
+export { changeLineup, reconcileLineup } from './reconcile';
 export * from './slots';

@@ -10,6 +10,7 @@ import { AppText, Icon, PlayerToken, Touchable } from '../common';
 import type { DragSession } from './drag/useDragSession';
 import { usePlayerDrag } from './drag/usePlayerDrag';
 import { BENCH_CARD_HEIGHT } from './editorLayout';
+import { TokenBadge } from './TokenBadge';
 
 const TOKEN_SIZE = 32;
 const TOKEN_CENTER = { tokenX: space.sm + TOKEN_SIZE / 2, tokenY: BENCH_CARD_HEIGHT / 2 };
@@ -19,6 +20,7 @@ interface Props {
     name?: string;
     uniform: Uniform;
     absent: boolean;
+    locked?: boolean;
     restNote?: string;
     width: number;
     inScroller: boolean;
@@ -28,11 +30,12 @@ interface Props {
 }
 
 export const BenchCard = memo(function BenchCard(props: Props): ReactElement {
-    const { player, name, uniform, absent, restNote, width, inScroller, session, lifted, onPress } = props;
+    const { player, name, uniform, absent, locked, restNote, width, inScroller, session, lifted, onPress } = props;
     const { t } = useTranslation();
     const styles = useStyles();
     const [drag, ref] = usePlayerDrag(session, { playerId: player.id, from: 'bench', inScroller, ...TOKEN_CENTER });
-    const detail = absent ? t('lineup.marks.absent') : player.positions.join(' · ');
+    const availability = locked ? t('lineup.marks.locked') : player.positions.join(' · ');
+    const detail = absent ? t('lineup.marks.absent') : availability;
 
     return (
         <GestureDetector gesture={drag} touchAction={inScroller ? 'pan-x' : 'none'}>
@@ -44,6 +47,7 @@ export const BenchCard = memo(function BenchCard(props: Props): ReactElement {
                 >
                     <View style={absent && styles.faded}>
                         <PlayerToken label={player.number} photo={player.photo} uniform={uniform} size={TOKEN_SIZE} />
+                        {locked && <TokenBadge kind="locked" tokenSize={TOKEN_SIZE} />}
                     </View>
                     <View style={styles.texts}>
                         <AppText variant="label" color={absent ? 'muted' : 'text'} numberOfLines={1} maxFontSizeMultiplier={1.2}>

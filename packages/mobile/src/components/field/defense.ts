@@ -15,6 +15,7 @@ export interface Defense {
     /** Leave out for no DH slot. An `optional` one does not count as open. */
     dh?: 'optional' | 'required';
     locked?: readonly Position[];
+    lockedBenchIds?: readonly string[];
     absent?: readonly string[];
     /** By player id, for those who should not pitch: until when they rest. */
     restNotes?: Record<string, string>;
@@ -25,6 +26,7 @@ export interface DefenseActions {
     onMove: (playerId: string, to: Place) => void;
     onFormationChange?: (formation: Formation) => void;
     onToggleLock?: (position: Position) => void;
+    onToggleBenchLock?: (playerId: string) => void;
     onToggleAbsent?: (playerId: string) => void;
 }
 

@@ -1,5 +1,5 @@
 import { openPositions } from '@rosinbook/shared/lineup';
-import { radius, space } from '@rosinbook/shared/theme';
+import { radius, space, TOUCH_TARGET } from '@rosinbook/shared/theme';
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,24 +25,37 @@ function ActionKey({ icon, label, filled, onPress }: KeyProps): ReactElement {
     return (
         <Touchable aria-label={label} onPress={() => onPress()} style={[styles.key, filled && styles.filled]}>
             <Icon name={icon} size={20} color={color} />
-            <AppText variant="small" color={color} align="center" numberOfLines={2} maxFontSizeMultiplier={1.1}>
+            <AppText
+                variant="small"
+                color={color}
+                align="center"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.1}
+                style={styles.label}
+            >
                 {label}
             </AppText>
         </Touchable>
     );
 }
 
-export const LineupActions = memo(function LineupActions({ upright }: { upright?: boolean }): ReactElement {
+interface Props {
+    /** The inning that the diamond shows. */
+    inningNumber: number;
+    vertical?: boolean;
+}
+
+export const LineupActions = memo(function LineupActions({ inningNumber, vertical }: Props): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles();
     const showSnack = useSnackbar();
-    const fill = useAutoLineup();
+    const fillLineup = useAutoLineup(inningNumber);
     const { lineup, stored } = useOpenLineup();
     const [saving, setSaving] = useState(false);
     const ready = openPositions(lineup).length === 0;
 
     return (
-        <View style={upright ? styles.column : styles.row}>
+        <View style={vertical ? styles.column : styles.row}>
             <ActionKey icon="strategy" label={t('lineup.actions.tactics')} onPress={() => router.navigate('/tactics')} />
             {lineup.draft ? (
                 <ActionKey icon="content-save-outline" label={t('common.save')} onPress={() => setSaving(true)} />
@@ -53,7 +66,8 @@ export const LineupActions = memo(function LineupActions({ upright }: { upright?
                     onPress={() => showSnack({ message: t('lineup.saved.upToDate') })}
                 />
             )}
-            <ActionKey icon="auto-fix" label={t('lineup.actions.auto')} filled={!ready} onPress={fill} />
+            <ActionKey icon="table-account" label={t('innings.open')} onPress={() => router.navigate('/innings')} />
+            <ActionKey icon="auto-fix" label={t('lineup.actions.auto')} filled={!ready} onPress={fillLineup} />
             <ActionKey
                 icon="play"
                 label={t('lineup.actions.startGame')}
@@ -69,7 +83,8 @@ const useStyles = makeStyles((palette) => ({
     column: { flex: 1, gap: space.xs },
     row: {
         flexDirection: 'row',
-        gap: space.sm,
+        gap: space.xs,
+        minHeight: 56,
         width: '100%',
         maxWidth: NARROW_MAX_WIDTH,
         alignSelf: 'center',
@@ -80,12 +95,13 @@ const useStyles = makeStyles((palette) => ({
         flexGrow: 1,
         flexShrink: 1,
         minWidth: 56,
-        minHeight: 48,
+        minHeight: TOUCH_TARGET,
         alignItems: 'center',
         justifyContent: 'center',
         paddingHorizontal: 1,
         borderRadius: radius.md,
         backgroundColor: palette.primaryTint,
     },
+    label: { lineHeight: 14 },
     filled: { backgroundColor: palette.primary },
 }));

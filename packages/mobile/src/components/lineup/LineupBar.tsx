@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useActiveTeam } from '../../hooks/useActiveTeam';
 import { useSnackbar } from '../../hooks/useMessages';
-import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { useAppDispatch } from '../../state/hooks';
 import { lineupDeleted } from '../../state/lineups/lineupsSlice';
-import { selectLineupHistory } from '../../state/lineups/selectors';
-import { openLineup, redoLineup, undoLineup } from '../../state/lineups/thunks';
+import { openLineup } from '../../state/lineups/thunks';
 import { useOpenLineup } from '../../state/lineups/useOpenLineup';
 import { AppBar, AppBarAction, OverflowMenu, type SheetAction } from '../common';
 import { LineupExportSheet } from './card/LineupExportSheet';
 import { LineupNameDialog, type Naming } from './LineupNameDialog';
 import { LineupsSheet } from './LineupsSheet';
+import { useLineupHistory } from './useLineupHistory';
 
 /** Below this, a fourth button would leave the title a few letters. */
 const WIDTH_FOR_REDO = 375;
@@ -23,7 +23,7 @@ export function LineupBar({ children }: PropsWithChildren): ReactElement {
     const showSnack = useSnackbar();
     const team = useActiveTeam();
     const { lineup, stored, edit } = useOpenLineup();
-    const { past, future } = useAppSelector((state) => selectLineupHistory(state, lineup.id));
+    const { undo, redo } = useLineupHistory(lineup);
     const [sheet, setSheet] = useState<'lineups' | 'export'>();
     const [naming, setNaming] = useState<Naming>();
     const redoOnBar = useWindowDimensions().width >= WIDTH_FOR_REDO;
@@ -34,12 +34,6 @@ export function LineupBar({ children }: PropsWithChildren): ReactElement {
         showSnack({ message: t('common.deleted', { name }), onUndo: () => dispatch(openLineup(lineup)) });
     };
 
-    const redo: SheetAction = {
-        icon: 'redo',
-        label: t('common.redo'),
-        disabled: future.length === 0,
-        onPress: () => dispatch(redoLineup(team.id)),
-    };
     const menu: (SheetAction | false)[] = [
         !redoOnBar && redo,
         { icon: 'pencil-outline', label: t('common.rename'), onPress: () => setNaming('rename') },
@@ -60,12 +54,7 @@ export function LineupBar({ children }: PropsWithChildren): ReactElement {
             titleAction={{ label: t('lineup.saved.switch', { name }), onPress: () => setSheet('lineups') }}
             actions={
                 <>
-                    <AppBarAction
-                        icon="undo"
-                        label={t('common.undo')}
-                        disabled={past.length === 0}
-                        onPress={() => dispatch(undoLineup(team.id))}
-                    />
+                    <AppBarAction {...undo} />
                     {redoOnBar && <AppBarAction {...redo} />}
                     <AppBarAction
                         icon="export-variant"

@@ -1,3 +1,4 @@
+import { hasActivePlan } from '@rosinbook/shared/innings';
 import { createLineup, type Lineup } from '@rosinbook/shared/lineup';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,11 +36,12 @@ export function LineupsSheet({ onClose }: { onClose: () => void }): ReactElement
             })
         );
 
-    const describe = ({ draft, formation, battingOrder }: Lineup): string =>
+    const describeLineup = (lineup: Lineup): string =>
         [
-            draft && t('lineup.saved.draft'),
-            t(`lineup.formation.${formation}`),
-            t('lineup.saved.batters', { count: battingOrder.length }),
+            lineup.draft && t('lineup.saved.draft'),
+            t(`lineup.formation.${lineup.formation}`),
+            t('lineup.saved.batters', { count: lineup.battingOrder.length }),
+            hasActivePlan(lineup) && t('innings.title'),
         ]
             .filter(Boolean)
             .join(' · ');
@@ -52,7 +54,7 @@ export function LineupsSheet({ onClose }: { onClose: () => void }): ReactElement
                         <RadioRow
                             key={lineup.id}
                             title={lineup.name}
-                            detail={describe(lineup)}
+                            detail={describeLineup(lineup)}
                             selected={index === 0}
                             onPress={() => open(lineup)}
                         />

@@ -19,7 +19,8 @@ export function MoreSheet({ game, actions }: { game: Game; actions: ScorerAction
     const misfits = countMisfits(game);
     const isOpen = game.state !== 'final';
 
-    const open = (screen: 'log' | 'defense' | 'summary' | 'edit') => (): void => router.navigate(`/game/${game.id}/${screen}`);
+    const open = (screen: 'log' | 'defense' | 'innings' | 'summary' | 'edit') => (): void =>
+        router.navigate(`/game/${game.id}/${screen}`);
     const swapSides = (): void =>
         dispatch(changeGame(game.id, (latest) => editGame(latest, { homeAway: game.homeAway === 'home' ? 'away' : 'home' })));
     const suspend = (): void => {
@@ -55,6 +56,7 @@ export function MoreSheet({ game, actions }: { game: Game; actions: ScorerAction
                     label: t('people.defense.title'),
                     onPress: open('defense'),
                 },
+                isOpen && game.plan !== undefined && { icon: 'table-account', label: t('innings.title'), onPress: open('innings') },
                 isOpen && {
                     icon: 'account-plus-outline',
                     label: t('people.arrival.title'),

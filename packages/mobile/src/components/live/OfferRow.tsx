@@ -1,6 +1,5 @@
 import { radius, space, toneColors, type Tone } from '@rosinbook/shared/theme';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../styles/theme';
 import { AppText, IconButton } from '../common';
@@ -12,20 +11,20 @@ export interface Offer {
     message: string;
     tone?: Tone;
     action?: { label: string; onPress: () => void };
-    onDismiss?: () => void;
+    /** Opens a screen with what `message` has no room for. */
+    details?: { label: string; onPress: () => void };
 }
 
 export function OfferRow({ offer, height }: { offer: Offer; height: number }): ReactElement {
-    const { t } = useTranslation();
-    const { message, tone = 'primary', action, onDismiss } = offer;
+    const { message, tone = 'primary', action, details } = offer;
     return (
         <View role="alert" style={[styles.row, { height }]}>
             <View style={[styles.ground, { backgroundColor: toneColors(usePalette(), tone).fill }]} />
             <AppText variant="label" color={tone} numberOfLines={2} maxFontSizeMultiplier={1.1} style={styles.message}>
                 {message}
             </AppText>
+            {details && <IconButton icon="table-account" color={tone} {...details} />}
             {action && <PanelButton solid {...action} />}
-            {onDismiss && <IconButton icon="close" color={tone} label={t('live.panel.dismiss')} onPress={onDismiss} />}
         </View>
     );
 }

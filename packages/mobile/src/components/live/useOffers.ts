@@ -1,11 +1,13 @@
 import { END_GAME, foldGame, nextSteps, playerNames, UNASSIGNED, type Game } from '@rosinbook/shared/game';
 import { useTranslation } from 'react-i18next';
+import { usePlanOffers } from '../innings/usePlanOffers';
 import type { Offer } from './OfferRow';
 import type { Scorer } from './useScorer';
 
 /** What the panel has to say or suggest, most pressing first. */
 export function useOffers(game: Game, { refusal, actions }: Scorer): Offer[] {
     const { t } = useTranslation();
+    const planOffers = usePlanOffers(game, actions.record);
 
     if (game.state === 'final') {
         const action = { label: t('live.reopen'), onPress: actions.playOn };
@@ -23,5 +25,6 @@ export function useOffers(game: Game, { refusal, actions }: Scorer): Offer[] {
             action: { label: t(`plays.next.${kind}.action`), onPress: event === END_GAME ? actions.endGame : take },
         };
     });
-    return refusal ? [{ message: t(`plays.refusals.${refusal}`), tone: 'warning' }, ...steps] : steps;
+    const offers = [...steps, ...planOffers];
+    return refusal ? [{ message: t(`plays.refusals.${refusal}`), tone: 'warning' }, ...offers] : offers;
 }

@@ -1,4 +1,5 @@
 import { createGame, recordEvent, START_GAME } from '@rosinbook/shared/game';
+import { getPlannedInningCount, hasActivePlan } from '@rosinbook/shared/innings';
 import { presentPlayers } from '@rosinbook/shared/lineup';
 import { dayOf, toWallClock } from '@rosinbook/shared/time';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -11,6 +12,7 @@ import { FinalScoreFields, GameFields } from '../../components/games/setup/GameF
 import { useGameForm } from '../../components/games/setup/gameForm';
 import { LineupField } from '../../components/games/setup/LineupField';
 import { useLineupChoice } from '../../components/games/setup/useLineupChoice';
+import { StartingPlanNotice } from '../../components/innings/StartingPlanNotice';
 import { InningsField } from '../../components/rules/InningsField';
 import { RulesRow } from '../../components/rules/RulesRow';
 import { useActiveTeam, useTeamSelector } from '../../hooks/useActiveTeam';
@@ -19,6 +21,7 @@ import { newId } from '../../services/ids';
 import { gameSaved } from '../../state/games/gamesSlice';
 import { selectOpponents } from '../../state/games/selectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { createStartingPlan } from '../../state/innings/thunks';
 import { selectRoster } from '../../state/players/selectors';
 import { eventLinked } from '../../state/schedule/scheduleSlice';
 
@@ -35,7 +38,7 @@ export function GameSetupScreen(): ReactElement {
     // One id for the life of the form, so that a double tap makes one game.
     const [{ id, openedAt }] = useState(() => ({ id: newId(), openedAt: toWallClock(new Date()) }));
     const [mode, setMode] = useState<(typeof MODES)[number]>('live');
-    const [innings = team.rules.innings, setInnings] = useState<number>();
+    const [selectedInnings, setInnings] = useState<number>();
     const scoreOnly = mode === 'scoreOnly';
 
     const planned = { opponent: fixture?.opponent ?? '', date: fixture?.start ?? openedAt, homeAway: fixture?.homeAway ?? 'home' };
@@ -43,11 +46,13 @@ export function GameSetupScreen(): ReactElement {
     const day = dayOf(useWatch({ control, name: 'date' }));
     const dateHint = day !== useToday() && team.pitchLimits && !scoreOnly ? t('games.setup.notToday') : undefined;
     const choice = useLineupChoice(day, lineupId);
+    const innings = selectedInnings ?? getPlannedInningCount(choice.chosen) ?? team.rules.innings;
     const leave = useDiscardGuard(formState.isDirty);
 
     const save = handleSubmit((facts) => {
         const fielded = scoreOnly ? undefined : { lineup: choice.chosen, players: presentPlayers(choice.chosen, roster) };
-        const game = createGame({ id, teamId: team.id, rules: { ...team.rules, innings }, ...facts, ...fielded });
+        const plan = scoreOnly ? undefined : dispatch(createStartingPlan(choice.chosen, innings, day));
+        const game = createGame({ id, teamId: team.id, rules: { ...team.rules, innings }, plan, ...facts, ...fielded });
         dispatch(gameSaved(scoreOnly ? game : recordEvent(game, START_GAME)));
         if (fixture) dispatch(eventLinked({ eventId, gameId: id }));
         leave(() => router.replace(`/game/${id}/${scoreOnly ? 'summary' : 'live'}`));
@@ -61,6 +66,7 @@ export function GameSetupScreen(): ReactElement {
     const lineupAndRules = (
         <>
             <LineupField choice={choice} />
+            {hasActivePlan(choice.chosen) && <StartingPlanNotice lineup={choice.chosen} inningCount={innings} day={day} />}
             <RulesRow />
         </>
     );

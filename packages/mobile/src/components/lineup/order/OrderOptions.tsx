@@ -1,3 +1,4 @@
+import { hasActivePlan } from '@rosinbook/shared/innings';
 import { openPositions, ORDER_MODES, setDhBatsForPitcher, setOrderMode } from '@rosinbook/shared/lineup';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,7 @@ export function OrderOptions(): ReactElement {
                     />
                 </Card>
             )}
+            {lineup.laterInnings && !hasActivePlan(lineup) && <Notice message={t('innings.paused')} />}
             {lineup.battingOrder.length > 0 && open.length > 0 && (
                 <Notice tone="warning" message={t('lineup.order.open', { positions: open.join(', ') })} />
             )}

@@ -1,0 +1,1 @@
+export { GamePlanScreen as default } from '../../../src/screens/innings/GamePlanScreen';

@@ -1,0 +1,1 @@
+export { LineupPlanScreen as default } from '../src/screens/innings/LineupPlanScreen';
