@@ -114,7 +114,7 @@ export const LIVE_SCENES: Scene[] = [
         name: 'live-end-game-dialog',
         async open(page, t) {
             await openLiveScreen(page, createFourthInningGame(), 'more');
-            await sheetRow(page, t('live.more.end')).tap();
+            await button(page, t('live.more.end')).tap();
             await dialog(page, t('live.endGame.title')).waitFor();
         },
     },
