@@ -5,6 +5,7 @@ import { space } from '@rosinbook/shared/theme';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GameView } from '../../broadcast/gameView';
+import { usePlayerNames } from '../../hooks/usePlayerNames';
 import { oneLine, rem } from '../../styles/theme';
 import { Card, EmptyView, Muted, SectionLabel, Segmented, Stack } from '../common';
 import { Plays } from './Plays';
@@ -14,6 +15,7 @@ const FILTERS = ['all', 'scoring'] as const;
 /** The whole game, newest first. */
 export const PlayByPlay = memo(function PlayByPlay({ game }: { game: GameView }): ReactElement {
     const { t } = useTranslation();
+    const nameOf = usePlayerNames(game.now);
     const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
     const halves = game.log
         .map((half) => ({ ...half, rows: half.rows.filter(({ score }) => filter === 'all' || score) }))
@@ -35,7 +37,7 @@ export const PlayByPlay = memo(function PlayByPlay({ game }: { game: GameView })
                         <SectionLabel>{halfName({ inning, half }, t)}</SectionLabel>
                         <Team>{game.teams[batting].name}</Team>
                     </HalfHead>
-                    <Plays game={game} rows={rows} />
+                    <Plays game={game} rows={rows} nameOf={nameOf} />
                 </div>
             ))}
             {halves.length === 0 && (

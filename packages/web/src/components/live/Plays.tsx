@@ -1,5 +1,5 @@
 import styled from '@emotion/styled';
-import { awaySide, describeStep, homeSide, playerNames, type LogRow, type StepWords } from '@rosinbook/shared/game';
+import { awaySide, describeStep, homeSide, type LogRow, type NameOf, type Step } from '@rosinbook/shared/game';
 import { BADGE_TONES } from '@rosinbook/shared/scoreboard';
 import { radius, toneColors } from '@rosinbook/shared/theme';
 import { memo, type ReactElement } from 'react';
@@ -8,8 +8,10 @@ import type { GameView } from '../../broadcast/gameView';
 import { centered, CJK, color, font, rem } from '../../styles/theme';
 import { Muted, Rows } from '../common';
 
-// The props are strings, so that memo re-renders only the row that an entry changes.
-const Play = memo(function Play({ badge, tone, title, detail, score }: StepWords & { score?: string }): ReactElement {
+// A step keeps its identity as the journal grows, so an entry translates and renders only its own row.
+const Play = memo(function Play({ step, score, nameOf }: { step: Step; score?: string; nameOf: NameOf }): ReactElement {
+    const { t } = useTranslation();
+    const { badge, tone, title, detail } = describeStep(step, t, nameOf);
     const badgeTone = BADGE_TONES[tone];
     const { text, fill } = badgeTone ? toneColors(color, badgeTone) : { text: color.muted, fill: color.background };
     return (
@@ -27,15 +29,14 @@ const Play = memo(function Play({ badge, tone, title, detail, score }: StepWords
 });
 
 /** Rows of the log, newest first. */
-export function Plays({ game: { now }, rows }: { game: GameView; rows: LogRow[] }): ReactElement {
-    const { t } = useTranslation();
-    const nameOf = playerNames(now, t);
+export function Plays({ game: { now }, rows, nameOf }: { game: GameView; rows: LogRow[]; nameOf: NameOf }): ReactElement {
     return (
         <Rows>
             {[...rows].reverse().map(({ step, score }) => (
                 <Play
                     key={step.id}
-                    {...describeStep(step, t, nameOf)}
+                    step={step}
+                    nameOf={nameOf}
                     score={score && `${score[awaySide(now.homeAway)]}–${score[homeSide(now.homeAway)]}`}
                 />
             ))}
