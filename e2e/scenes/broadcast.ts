@@ -81,7 +81,7 @@ export const BROADCAST_SCENES: Scene[] = [
             await page.route('**/games', () => undefined);
             await openSignedIn(page, SHARE_PATH, { records: [] });
             await button(page, t('broadcast.goLive')).tap();
-            await page.getByRole('progressbar').first().waitFor();
+            await shown(page, t('broadcast.notes.publishing')).waitFor();
         },
     },
     {

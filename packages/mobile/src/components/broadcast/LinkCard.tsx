@@ -46,7 +46,6 @@ export function LinkCard({ gameId, link, title }: { gameId: string; link: string
                 <AppText variant="caption" color="muted" align="center" selectable style={styles.link}>
                     {link}
                 </AppText>
-                <CheerTotals gameId={gameId} />
             </View>
             <View style={styles.buttons}>
                 <Button
@@ -59,6 +58,7 @@ export function LinkCard({ gameId, link, title }: { gameId: string; link: string
                 />
                 <Button compact icon="share-variant" label={t('broadcast.link.share')} onPress={share} style={styles.button} />
             </View>
+            <CheerTotals gameId={gameId} />
         </Card>
     );
 }
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     centered: { alignItems: 'center', gap: space.sm },
     // A scanner needs a light margin, in the dark theme too.
     code: { padding: space.xl, borderRadius: radius.md, backgroundColor: brand.white },
-    link: { alignSelf: 'stretch' },
-    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    link: { alignSelf: 'stretch', fontSize: 12 },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
     button: { flexGrow: 1 },
 });

@@ -80,7 +80,10 @@ function Broadcast({ game }: { game: Game }): ReactElement {
                 }
             />
             {isPublishing ? (
-                <Loading />
+                <ScrollBody narrow>
+                    <Notice message={t('broadcast.notes.publishing')} />
+                    <Loading />
+                </ScrollBody>
             ) : (
                 <>
                     <ScrollBody ref={body}>

@@ -59,6 +59,7 @@ export const broadcast = {
     notes: {
         offline: 'Keep scoring. Every play is sent, in order, when the connection returns.',
         stopped: 'Spectators see the game as it was when you stopped. The link stays the same when you go live again.',
+        publishing: 'Creating the link. You can go back and keep scoring.',
     },
     problems: {
         unreachable: 'Live sharing couldn’t be reached. Check your connection and try again.',

@@ -62,6 +62,7 @@ export const broadcast: Translation<typeof english> = {
     notes: {
         offline: 'Sigue anotando. Cada jugada se enviará, en orden, cuando vuelva la conexión.',
         stopped: 'El público ve el juego como estaba al detenerlo. El enlace será el mismo cuando vuelvas a transmitir.',
+        publishing: 'Creando el enlace. Puedes volver y seguir anotando.',
     },
     problems: {
         unreachable: 'No se pudo conectar. Revisa tu conexión e inténtalo de nuevo.',

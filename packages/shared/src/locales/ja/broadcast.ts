@@ -34,13 +34,13 @@ export const broadcast: Translation<typeof english> = {
     link: {
         qrCode: '試合リンクの QR コード',
         scan: '読み取って試合を見る',
-        copy: 'リンクをコピー',
+        copy: 'コピー',
         copied: 'リンクをコピーしました',
         notCopied: 'コピーできませんでした。コードの下のリンクを選択してコピーしてください。',
-        share: 'リンクを共有',
+        share: '共有',
     },
     pill: {
-        live: 'LIVE · {{viewers}}',
+        live: '配信中 · {{viewers}}',
         waiting: '未送信 {{plays}}',
         connecting: '接続中',
         signIn: 'ログイン',
@@ -60,6 +60,7 @@ export const broadcast: Translation<typeof english> = {
     notes: {
         offline: 'そのまま記録を続けてください。接続が戻ると、すべて順番に送信されます。',
         stopped: '観戦ページには停止した時点までが表示されます。再開してもリンクは変わりません。',
+        publishing: 'リンクを作成しています。戻って記録を続けられます。',
     },
     problems: {
         unreachable: 'ライブ共有に接続できませんでした。通信状況を確認して、もう一度お試しください。',

@@ -40,7 +40,7 @@ export const broadcast: Translation<typeof english> = {
         share: '링크 공유',
     },
     pill: {
-        live: 'LIVE · {{viewers}}',
+        live: '생중계 · {{viewers}}',
         waiting: '{{plays}}건 대기',
         connecting: '연결 중',
         signIn: '로그인',
@@ -60,6 +60,7 @@ export const broadcast: Translation<typeof english> = {
     notes: {
         offline: '계속 기록하세요. 다시 연결되면 모든 플레이가 순서대로 전송돼요.',
         stopped: '관중에게는 멈춘 시점까지의 경기가 보여요. 다시 시작해도 링크는 그대로예요.',
+        publishing: '링크를 만들고 있어요. 돌아가서 계속 기록해도 돼요.',
     },
     problems: {
         unreachable: '실시간 공유에 연결하지 못했어요. 연결을 확인하고 다시 시도하세요.',

@@ -39,7 +39,7 @@ export const broadcast: Translation<typeof english> = {
         share: '分享連結',
     },
     pill: {
-        live: 'LIVE · {{viewers}}',
+        live: '直播中 · {{viewers}}',
         waiting: '{{plays}} 筆待傳',
         connecting: '連線中',
         signIn: '請登入',
@@ -59,6 +59,7 @@ export const broadcast: Translation<typeof english> = {
     notes: {
         offline: '請繼續記錄。連線恢復後，所有紀錄會依序傳送。',
         stopped: '觀眾會看到停止當下的賽況。恢復轉播後連結不變。',
+        publishing: '正在建立連結。你可以返回繼續記錄。',
     },
     problems: {
         unreachable: '無法連上即時分享。請檢查網路後再試一次。',
