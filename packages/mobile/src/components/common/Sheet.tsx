@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView, BottomSheetSectionList } from '@gor
 import { radius, space } from '@rosinbook/shared/theme';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type SectionListProps } from 'react-native';
+import { Platform, useWindowDimensions, View, type SectionListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -12,6 +12,8 @@ import { Scrim } from './Scrim';
 import { NARROW_MAX_WIDTH } from './ScrollBody';
 
 const SLIDE = { duration: 180 };
+// A browser scrolls an `overflow: hidden` container to reveal a focused row of a sheet that is still sliding in.
+const UNSCROLLABLE = Platform.select<object>({ web: { overflowX: 'clip', overflowY: 'clip' } });
 
 export interface SheetProps extends PropsWithChildren {
     title: string;
@@ -37,6 +39,7 @@ function SheetFrame({ title, dismissible = true, onClose, children }: SheetProps
                 // Over-drag adds padding below the content, and moving the focus can scroll that padding into view.
                 enableOverDrag={false}
                 overDragResistanceFactor={0}
+                containerStyle={UNSCROLLABLE}
                 onClose={onClose}
                 animationConfigs={SLIDE}
                 topInset={top + space.xl}
