@@ -1,25 +1,7 @@
-import type { Locator } from '@playwright/test';
 import { foxesGame } from '../dev/demo/foxesGame';
 import { button, checkbox, expect, openApp, radio, test } from './support/app';
+import { activateByKeyboard } from './support/keyboard';
 import { expectHalf, key } from './support/live';
-
-const MAX_TAB_COUNT = 60;
-
-/** Moves the focus to `control` with Tab or Shift+Tab, then presses Enter. */
-async function activateByKeyboard(control: Locator) {
-    const { keyboard } = control.page();
-    const element = await control.elementHandle();
-    for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount++) {
-        const nextKey = await element!.evaluate((target) => {
-            if (target === document.activeElement) return 'Enter';
-            const isBeforeFocus = document.activeElement!.compareDocumentPosition(target) & Node.DOCUMENT_POSITION_PRECEDING;
-            return isBeforeFocus ? 'Shift+Tab' : 'Tab';
-        });
-        await keyboard.press(nextKey);
-        if (nextKey === 'Enter') return;
-    }
-    throw new Error(`${control} did not receive the focus within ${MAX_TAB_COUNT} presses of Tab.`);
-}
 
 test('an inning is scored by keyboard and labels alone', { tag: '@release' }, async ({ page }) => {
     await openApp(page, '/', { game: [foxesGame()] });

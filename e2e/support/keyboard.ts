@@ -1,13 +1,19 @@
 import type { Locator } from '@playwright/test';
-import { expect } from './app';
 
 const MAX_TAB_COUNT = 80;
 
-/** Presses Tab until `control` has focus, then Enter. Fails if `control` is not in the tab order. */
+/** Moves the focus to `control` with Tab or Shift+Tab, then presses Enter. */
 export async function activateByKeyboard(control: Locator) {
     const { keyboard } = control.page();
-    const hasFocus = () => control.evaluate((element) => element === document.activeElement);
-    for (let tabCount = 0; tabCount < MAX_TAB_COUNT && !(await hasFocus()); tabCount++) await keyboard.press('Tab');
-    await expect(control).toBeFocused();
-    await keyboard.press('Enter');
+    const element = await control.elementHandle();
+    for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount++) {
+        const nextKey = await element!.evaluate((target) => {
+            if (target === document.activeElement) return 'Enter';
+            const isBeforeFocus = document.activeElement!.compareDocumentPosition(target) & Node.DOCUMENT_POSITION_PRECEDING;
+            return isBeforeFocus ? 'Shift+Tab' : 'Tab';
+        });
+        await keyboard.press(nextKey);
+        if (nextKey === 'Enter') return;
+    }
+    throw new Error(`${control} did not receive the focus within ${MAX_TAB_COUNT} presses of Tab.`);
 }

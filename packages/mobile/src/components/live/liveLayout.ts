@@ -3,7 +3,7 @@ import { clamp } from 'react-native-reanimated';
 import type { Size } from '../../hooks/useMeasuredSize';
 import { textEms } from '../../styles/textWidth';
 
-export const KEY_ROWS = 4;
+const KEY_ROWS = 4;
 /** Keys and chips are drawn this far inside their touch targets, which meet, so no tap falls between two. */
 export const CELL_INSET = 2;
 /** The panel's border and padding, on each side. */

@@ -8,7 +8,7 @@ import { type Side, UNASSIGNED } from '../model/setup';
 import { type BattingLine, emptyBatting, emptyPitching, type PitchingLine, sumBatting, sumPitching } from './lines';
 import { type Tally, tallyGame } from './tally';
 
-export interface BattingRow {
+interface BattingRow {
     /** UNASSIGNED for the last row, when something was added to catch up. */
     playerId: string;
     /** The place in the order, from 1. Absent for someone who only ran. */
@@ -19,7 +19,7 @@ export interface BattingRow {
     line: BattingLine;
 }
 
-export interface PitchingRow {
+interface PitchingRow {
     playerId: string;
     line: PitchingLine;
     count: PitchCount;

@@ -13,7 +13,7 @@ export interface SideLine {
     errors: number;
 }
 
-export interface LineScoreRow extends Omit<SideLine, 'line'> {
+interface LineScoreRow extends Omit<SideLine, 'line'> {
     side: Side;
     cells: LineCell[];
 }

@@ -8,7 +8,7 @@ export const PLACES = [...FIELD_POSITIONS, 'bench'] as const;
 /** A designated hitter sits while the side fields. */
 export type Place = FieldPosition | 'bench';
 
-export interface InningInField {
+interface InningInField {
     inning: number;
     /** By player id: where each one present spent most of the inning. */
     places: Record<string, Place>;

@@ -3,7 +3,7 @@ import { withoutFailedSacrifice } from '../fold/fitPlay';
 import { OUTS_PER_HALF, type Situation } from '../fold/situation';
 import { HOME, type Move, PLATE, type PlayEvent } from '../model/events';
 import { errorsOn, hitBases, isAward, isCaught, outsOn, scores } from '../model/results';
-import { putOutAt, usualAdvance } from './defaultPlays';
+import { putOutAt, usualAdvance, usualPlay } from './defaultPlays';
 
 export type Destination = number | 'out';
 
@@ -48,6 +48,20 @@ export function renamed(now: Situation, play: PlayEvent): PlayEvent {
     if (isCaught(play) && now.outs < 2 && play.moves.some((move) => scores(move) && !move.onError)) return { ...play, type: 'SF' };
     const hasForce = play.moves.some((move) => move.out && move.from !== PLATE && move.to > move.from && isForced(now, move.from));
     return hasForce && !play.batted ? { ...play, batted: 'ground' } : play;
+}
+
+/** A fielder's choice rarely has two outs, so retiring another runner replaces the default out instead of adding one. */
+function cancelDefaultOut(now: Situation, play: PlayEvent): PlayEvent {
+    if (play.type !== 'FC' || outsOn(play) !== 1) return play;
+    const retiredMove = play.moves.find((move) => move.out);
+    const defaultOut = usualPlay(now, 'FC').moves.find((move) => move.out);
+    return retiredMove && retiredMove.from === defaultOut?.from ? replaceMove(play, sendTo(retiredMove, retiredMove.to)) : play;
+}
+
+/** Like `moveRunner`, for a tap on one of the runner's base chips. */
+export function chooseDestination(now: Situation, play: PlayEvent, from: number, destination: Destination): PlayEvent | undefined {
+    const isAheadOfOut = play.moves.some((move) => move.out && move.from < from);
+    return moveRunner(now, destination === 'out' && isAheadOfOut ? cancelDefaultOut(now, play) : play, from, destination);
 }
 
 /** The play with one runner's fate changed, and the others pushed or held to suit. Undefined when no legal play has it. */

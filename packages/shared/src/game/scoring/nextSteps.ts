@@ -8,7 +8,7 @@ import { runCapOf, runsThisHalf } from './defaultPlays';
 type Ending = 'regulation' | 'walkOff' | 'mercy' | 'tie';
 
 /** Worded by `plays.next.<kind>.reason` (which may take the player's `name`) and `.action`. Scoring on declines it. */
-export interface NextStep {
+interface NextStep {
     kind: Ending | 'runCap' | 'placeRunner' | 'automaticOut';
     event: JournalEvent;
     playerId?: string;

@@ -7,7 +7,7 @@ import { isOutBeforeFirst } from '../model/results';
 import { UNASSIGNED } from '../model/setup';
 import { earnedByRule } from '../reports/earnedRuns';
 import { asEvent, everyoneAdvances, runnersPlay } from './defaultPlays';
-import { type Destination, destinationOf, moveRunner } from './moveRunner';
+import { chooseDestination, type Destination, destinationOf } from './moveRunner';
 import { type MarkId, marksOf, overruled } from './runnerMarks';
 import { type VariantId, variantsOf } from './variants';
 
@@ -74,7 +74,7 @@ function addedRunChoices({ before }: Step, event: RunEvent, byRule: boolean, ame
 function runnerRow(step: Step, play: PlayEvent, move: Move, earned: boolean, amend: Amend): RunnerRow {
     const bases = DESTINATIONS.flatMap(([id, destination]) => {
         const selected = destinationOf(move) === destination;
-        const moved = play.type === 'HR' && !selected ? undefined : moveRunner(step.before, play, move.from, destination);
+        const moved = play.type === 'HR' && !selected ? undefined : chooseDestination(step.before, play, move.from, destination);
         return moved ? [{ id, selected, event: amend(asEvent(moved)) }] : [];
     });
     const marks = marksOf(step.before, play, move, earned).map(({ id, selected, play: marked }) => ({

@@ -1,9 +1,9 @@
 import { isForced, sendTo } from '../fold/baseRunning';
 import type { Situation } from '../fold/situation';
-import { type Cause, type Move, PLATE, type PlateResult, type PlayEvent, UNKNOWN_FIELDER } from '../model/events';
-import { advances, batterMove, errorsOn } from '../model/results';
+import { type Cause, PLATE, type PlateResult, type PlayEvent, UNKNOWN_FIELDER } from '../model/events';
+import { advances, batterMove } from '../model/results';
 import { advanceBy, shaped } from './defaultPlays';
-import { usualBase } from './moveRunner';
+import { withError } from './errorVariant';
 import { battedAs, doublePlay, fieldersChoice, sacrifice, tagPlay } from './outVariants';
 import { insteadOf, mapRunners, sameFates, type Variant } from './variant';
 
@@ -34,14 +34,6 @@ const causedBy =
         const loose = shaped(now, { ...labelled, moves: mapRunners(plain, (move) => advanceBy(move, 1)) });
         return sameFates(loose, plain) ? undefined : { selected, play: loose };
     };
-
-/** Whoever went further than usual is taken to have gone on the error. */
-const withError: Variant = (now, play) => {
-    const selected = errorsOn(play) > 0;
-    const wentFurther = (move: Move): boolean => !move.out && move.to > usualBase(now, play, move);
-    const moves = play.moves.map((move) => ({ ...move, onError: (!selected && wentFurther(move)) || undefined }));
-    return { selected, play: { ...play, moves, errors: selected ? undefined : [UNKNOWN_FIELDER] } };
-};
 
 const secondError: Variant = (_, play) => {
     const [first, second] = play.errors ?? [];

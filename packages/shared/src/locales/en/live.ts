@@ -17,7 +17,6 @@ export const live = {
         nextRunner: '{{name}}: show the next runner',
         runnerPlays: 'Runner plays',
         replaceRunner: 'Pinch runner',
-        dismiss: 'Not now',
         adjustHint: 'Runners move by themselves. Adjust them here afterward.',
     },
     count: 'Balls {{balls}}, strikes {{strikes}}, outs {{outs}}',

@@ -20,7 +20,6 @@ export const live: Translation<typeof english> = {
         nextRunner: '{{name}}: mostrar al siguiente corredor',
         runnerPlays: 'Jugadas del corredor',
         replaceRunner: 'Corredor emergente',
-        dismiss: 'Ahora no',
         adjustHint: 'Los corredores avanzan solos. Después los ajustas aquí.',
     },
     count: 'Bolas {{balls}}, strikes {{strikes}}, outs {{outs}}',

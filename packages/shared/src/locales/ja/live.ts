@@ -20,7 +20,6 @@ export const live: Translation<typeof english> = {
         nextRunner: '{{name}}：次の走者を表示',
         runnerPlays: '走者のプレー',
         replaceRunner: '代走',
-        dismiss: 'あとで',
         adjustHint: '走者は自動で進みます。違うときはここで直せます。',
     },
     count: '{{balls}}ボール、{{strikes}}ストライク、{{outs}}アウト',

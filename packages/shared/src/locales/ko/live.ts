@@ -20,7 +20,6 @@ export const live: Translation<typeof english> = {
         nextRunner: '{{name}}: 다음 주자 보기',
         runnerPlays: '주루 플레이',
         replaceRunner: '대주자',
-        dismiss: '나중에',
         adjustHint: '주자는 자동으로 진루합니다. 다르면 여기서 고치세요.',
     },
     count: '{{balls}}볼 {{strikes}}스트라이크 {{outs}}아웃',

@@ -20,7 +20,6 @@ export const live: Translation<typeof english> = {
         nextRunner: '{{name}}：顯示下一位跑者',
         runnerPlays: '跑壘狀況',
         replaceRunner: '代跑',
-        dismiss: '暫時不要',
         adjustHint: '跑者會自動推進，之後可在這裡調整。',
     },
     count: '{{balls}}壞球，{{strikes}}好球，{{outs}}出局',
