@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
     createLineupPlan,
     createPlannedChangeEvent,
@@ -152,5 +153,52 @@ describe('replanning', () => {
     test('produces a game that survives storage', () => {
         const game = replanGame(addLateArrival(SECOND_INNING), ROSTER, CONTEXT);
         expect(gameSchema.parse(JSON.parse(JSON.stringify(encodeGame(game)))).plan).toEqual(game.plan);
+    });
+});
+
+describe('after any sequence of plays, player changes and Undo', () => {
+    const isPresent = (game, player) => getGameRotation(game, ROSTER).players.includes(player);
+    const ACTIONS = {
+        out: (game) => recordOuts(game, 1),
+        halfInning: (game) => recordOuts(game, 3 - foldGame(game).now.outs),
+        apply: (game) => (getOffers(game).changes ? applyPlan(game) : game),
+        replan: (game) => replanGame(game, ROSTER, CONTEXT),
+        undo: (game) => (foldGame(game).canUndo ? recordEvent(game, UNDO) : game),
+        changePitcher: (game, player) =>
+            isPresent(game, player) ? recordEvent(game, changePitcher(foldGame(game).now, 'us', player)) : game,
+        toggleAttendance: (game, player) =>
+            recordEvent(
+                game,
+                isPresent(game, player) ? leaveGame('us', player.id, false) : joinGame(foldGame(game).now, 'us', player, true)
+            ),
+    };
+    const actionName = fc.constantFrom('halfInning', 'halfInning', ...Object.keys(ACTIONS));
+    const actions = fc.array(fc.tuple(actionName, fc.nat(ROSTER.length - 1)), { minLength: 10, maxLength: 25 });
+
+    function assertAfterEachAction(assertGame) {
+        const property = fc.property(fc.constantFrom('home', 'away'), actions, (homeAway, sequence) => {
+            let game = startGame(homeAway);
+            for (const [name, playerIndex] of sequence) {
+                game = ACTIONS[name](game, ROSTER[playerIndex]);
+                assertGame(game);
+            }
+        });
+        fc.assert(property, { seed: 1, numRuns: 60 });
+    }
+
+    test('one replan is enough', () => {
+        assertAfterEachAction((game) => {
+            if (getOffers(game).replanReason) expect(getOffers(replanGame(game, ROSTER, CONTEXT)).replanReason).toBeUndefined();
+        });
+    });
+
+    test('the offered changes use no relieved pitcher and no player who has left', () => {
+        assertAfterEachAction((game) => {
+            if (!getOffers(game).changes) return;
+            const { field, pitches, gone } = foldGame(game).now.us;
+            const defense = getDefense(applyPlan(game));
+            expect(Object.keys(pitches).filter((id) => id !== field.P)).not.toContain(defense.P);
+            expect(Object.values(defense).filter((id) => gone.includes(id))).toEqual([]);
+        });
     });
 });

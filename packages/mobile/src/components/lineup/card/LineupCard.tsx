@@ -22,26 +22,28 @@ export function LineupCard({ teamName, lineup, defense, format, px }: Props): Re
     const { t } = useTranslation();
     const { heading, field, bench, credit } = CARD_LAYOUTS[format.name];
     const { players, names, uniform } = defense;
-    const waiting = substitutes(lineup, players).map(({ id }) => names[id]);
+    const teamNameSize = fitText(teamName, heading.width, 28, heading.height * 0.53);
+    const lineupNameSize = fitText(lineup.name, heading.width, 22, Math.min(heading.height * 0.26, teamNameSize * 0.8));
+    const benchNames = substitutes(lineup, players).map(({ id }) => names[id]);
 
     return (
         <View style={styles.card}>
             <View style={{ height: px(14), backgroundColor: uniform.primary }} />
             <View style={{ height: px(5), backgroundColor: uniform.secondary }} />
             <View style={[placed(heading, px), styles.middle]}>
-                <CardText size={px(fitText(teamName, heading.width, 28, heading.height * 0.53))} font="figure" color="chalk">
+                <CardText size={px(teamNameSize)} font="figure" color="chalk">
                     {teamName}
                 </CardText>
-                <CardText size={px(fitText(lineup.name, heading.width, 22, heading.height * 0.26))} color="accent">
+                <CardText size={px(lineupNameSize)} color="accent">
                     {lineup.name}
                 </CardText>
             </View>
             <CardField defense={defense} box={field} px={px} />
             <CardOrder batters={battersInOrder(lineup, players)} defense={defense} format={format} px={px} />
-            {waiting.length > 0 && (
+            {benchNames.length > 0 && (
                 <View style={[placed(bench, px), styles.middle]}>
                     <CardText size={px(25)} color="onNavyMuted" numberOfLines={2}>
-                        {t('lineup.bench.list', { names: waiting.join(', ') })}
+                        {t('lineup.bench.list', { names: benchNames.join(', ') })}
                     </CardText>
                 </View>
             )}
