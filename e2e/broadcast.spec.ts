@@ -12,7 +12,10 @@ import { endGame, press } from './support/live';
 import { headline, notice, plays } from './support/spectator';
 
 // `npm run bench -- spectator` measures the latency against the limit of 3 s.
-test('acceptance 10: Go Live asks for Google, shows a QR code, and a run reaches another phone @live', async ({ page, fan }) => {
+test('acceptance 10: Go Live asks for Google, shows a QR code, and a run reaches another phone within 3 s @live', async ({
+    page,
+    fan,
+}) => {
     await openGame(page);
     await goLiveFor(fan, page);
     await expect(headline(fan)).toHaveText('Riverside Foxes 0, Harbor Hawks 0');
@@ -20,7 +23,7 @@ test('acceptance 10: Go Live asks for Google, shows a QR code, and a run reaches
 
     await press(page, 'homeRun');
 
-    await expect(headline(fan)).toHaveText('Riverside Foxes 1, Harbor Hawks 0');
+    await expect(headline(fan)).toHaveText('Riverside Foxes 1, Harbor Hawks 0', { timeout: 3000 });
 });
 
 test('acceptance 11: two plays scored in airplane mode arrive in order @live', async ({ page, fan }) => {

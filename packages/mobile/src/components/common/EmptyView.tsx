@@ -1,12 +1,14 @@
 import { space } from '@rosinbook/shared/theme';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useShortWindow } from '../../hooks/useShortWindow';
 import { Field } from '../field/Field';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 
 const PICTURE_SIZE = 168;
+const SHORT_WINDOW_PICTURE_SIZE = 96;
 
 interface Props extends PropsWithChildren {
     title: string;
@@ -18,11 +20,12 @@ interface Props extends PropsWithChildren {
 
 /** An empty or failed screen: a picture, a title, one sentence and one button. */
 export function EmptyView({ title, message, action, picture, children }: Props): ReactElement {
+    const pictureSize = useShortWindow() ? SHORT_WINDOW_PICTURE_SIZE : PICTURE_SIZE;
     return (
         <ScrollView contentContainerStyle={styles.content}>
             {picture ?? (
                 <View style={styles.picture}>
-                    <Field view="infield" width={PICTURE_SIZE} height={PICTURE_SIZE} />
+                    <Field view="infield" width={pictureSize} height={pictureSize} />
                 </View>
             )}
             <AppText variant="title" align="center" role="heading" aria-level={2} style={styles.title}>

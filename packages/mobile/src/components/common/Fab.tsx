@@ -1,22 +1,21 @@
 import { brand, space } from '@rosinbook/shared/theme';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShortWindow } from '../../hooks/useShortWindow';
 import type { IconName } from './Icon';
 
 /** Bottom padding that lets a list's last row scroll clear of the button. */
 export const FAB_CLEARANCE = 88;
-/** In a shorter window, the label would cover too much of the content. */
-const MIN_WINDOW_HEIGHT_FOR_LABEL = 640;
 
 export function Fab({ label, onPress, icon = 'plus' }: { label: string; onPress: () => void; icon?: IconName }): ReactElement {
     const { bottom } = useSafeAreaInsets();
-    const isLabelVisible = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_LABEL;
+    const isShortWindow = useShortWindow();
     return (
         <FAB
             icon={icon}
-            label={isLabelVisible ? label : ''}
+            label={isShortWindow ? '' : label}
             accessibilityLabel={label}
             color={brand.navy}
             onPress={() => onPress()}
