@@ -102,6 +102,7 @@ export function SectionListSheet<Item>({
 }: SectionListSheetProps<Item>): ReactElement {
     const styles = useStyles();
     const { bottom } = useSafeAreaInsets();
+    const { height } = useWindowDimensions();
     const header = (
         <>
             <View style={styles.listHeader}>
@@ -115,6 +116,8 @@ export function SectionListSheet<Item>({
             <BottomSheetSectionList
                 {...list}
                 ListHeaderComponent={header}
+                // Until the sheet is measured its height is unbounded, and the list would treat every row as visible.
+                style={{ maxHeight: height }}
                 contentContainerStyle={{ paddingHorizontal: space.md, paddingBottom: bottom + space.lg }}
             />
         </SheetFrame>
