@@ -48,6 +48,7 @@ async function photographAll(page: Page): Promise<string[]> {
     await page.getByRole('radio', { name: 'Pattern and colors' }).click();
     await photographChoices();
     await openDesigner(page, FOXES.name, 'Mateo Ortiz');
+    await page.getByRole('radiogroup', { name: 'National-team style' }).getByRole('radio').first().waitFor();
     await photographChoices();
     for (const hardCase of HARD_CASES) {
         await openDesigner(page, ...hardCase);

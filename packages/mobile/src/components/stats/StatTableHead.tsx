@@ -29,7 +29,7 @@ export function StaticHead<Line>({ nameHead, layout, onExplain }: HeadProps<Line
                     <Icon name="help-circle-outline" size={16} color="muted" />
                 </Touchable>
             </Animated.View>
-            {layout.columns.map(({ key, head, width }) => (
+            {layout.columns.map(({ key, label, width }) => (
                 <AppText
                     key={key}
                     role="columnheader"
@@ -38,7 +38,7 @@ export function StaticHead<Line>({ nameHead, layout, onExplain }: HeadProps<Line
                     numberOfLines={1}
                     style={[table.cell, table.compactCell, styles.staticCell, { width }]}
                 >
-                    {head(t)}
+                    {label}
                 </AppText>
             ))}
         </View>
@@ -81,14 +81,14 @@ export function SortableHead<Line>({ nameHead, layout, sort }: HeadProps<Line> &
             >
                 <SortButton columnKey={NAME_COLUMN_KEY} label={nameHead} sort={sort} style={[table.nameContent, table.tappable]} />
             </Animated.View>
-            {layout.columns.map(({ key, head, meaning, width }) => (
+            {layout.columns.map(({ key, label, meaning, width }) => (
                 <View
                     key={key}
                     role="columnheader"
                     aria-sort={key === sort.columnKey ? sort.direction : undefined}
                     style={[styles.sortableCell, key === sort.columnKey && table.sorted, { width }]}
                 >
-                    <SortButton columnKey={key} label={head(t)} hint={meaning(t)} sort={sort} style={styles.button} />
+                    <SortButton columnKey={key} label={label} hint={meaning(t)} sort={sort} style={styles.button} />
                 </View>
             ))}
         </View>

@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { Animated, Platform, View } from 'react-native';
 import { AppText, Touchable } from '../common';
 import { useTableStyles, type TableLayout } from './tableLayout';
@@ -15,6 +14,31 @@ export interface StatRow<Line> {
     onPress?: () => void;
 }
 
+interface CellProps {
+    columnLabel: string;
+    text: string;
+    width: number;
+    isCompact: boolean;
+    isSorted: boolean;
+    isTotal?: boolean;
+}
+
+// Memoised, so that a change of sort column re-renders two cells per row.
+const StatCell = memo(function StatCell({ columnLabel, text, width, isCompact, isSorted, isTotal }: CellProps): ReactElement {
+    const styles = useTableStyles();
+    return (
+        <AppText
+            role="cell"
+            variant={isTotal || isSorted ? 'bodyStrong' : 'body'}
+            // Native screen readers have no table semantics, so each cell names its column.
+            aria-label={Platform.OS === 'web' ? undefined : `${columnLabel} ${text}`}
+            style={[styles.cell, isCompact && styles.compactCell, isSorted && styles.sorted, { width }]}
+        >
+            {text}
+        </AppText>
+    );
+});
+
 interface Props<Line> {
     row: StatRow<Line>;
     layout: TableLayout<Line>;
@@ -23,7 +47,6 @@ interface Props<Line> {
 }
 
 export function StatTableRow<Line>({ row, layout, sortedKey, isTotal }: Props<Line>): ReactElement {
-    const { t } = useTranslation();
     const styles = useTableStyles();
     const { name, detail, indented, line, onPress } = row;
     const nameStyle = [styles.nameContent, indented && styles.indented];
@@ -54,17 +77,16 @@ export function StatTableRow<Line>({ row, layout, sortedKey, isTotal }: Props<Li
                     <View style={nameStyle}>{nameTexts}</View>
                 )}
             </Animated.View>
-            {layout.columns.map(({ key, width, head, text }) => (
-                <AppText
+            {layout.columns.map(({ key, width, label, text }) => (
+                <StatCell
                     key={key}
-                    role="cell"
-                    variant={isTotal || key === sortedKey ? 'bodyStrong' : 'body'}
-                    // Native screen readers have no table semantics, so each cell names its column.
-                    aria-label={Platform.OS === 'web' ? undefined : `${head(t)} ${text(line)}`}
-                    style={[styles.cell, layout.isCompact && styles.compactCell, key === sortedKey && styles.sorted, { width }]}
-                >
-                    {text(line)}
-                </AppText>
+                    columnLabel={label}
+                    text={text(line)}
+                    width={width}
+                    isCompact={layout.isCompact}
+                    isSorted={key === sortedKey}
+                    isTotal={isTotal}
+                />
             ))}
         </View>
     );

@@ -11,7 +11,7 @@ import type { StatRow } from './StatTableRow';
 
 /** Shared by the header and every row of one table. */
 export interface TableLayout<Line> {
-    columns: (StatColumn<Line> & { width: number })[];
+    columns: (StatColumn<Line> & { label: string; width: number })[];
     nameWidth: number;
     /** Compact columns may be narrower than a touch target. */
     isCompact: boolean;
@@ -44,12 +44,12 @@ export function useTableLayout<Line>(
 
     const getColumnWidth = ({ head, text }: StatColumn<Line>): number => {
         const textWidth = estimateMaxWidth([head(t), ...rows.map(({ line }) => text(line))]) * fontScale;
-        return isCompact ? Math.max(space.xl, textWidth + space.md) : Math.max(TOUCH_TARGET, textWidth + space.lg);
+        return isCompact ? Math.max(space.xl, textWidth + space.sm) : Math.max(TOUCH_TARGET, textWidth + space.lg);
     };
     const fullNameWidth = estimateMaxWidth(rows.map(({ name, detail = '' }) => name + detail)) * fontScale + space.xl;
 
     return {
-        columns: columns.map((column) => ({ ...column, width: getColumnWidth(column) })),
+        columns: columns.map((column) => ({ ...column, label: column.head(t), width: getColumnWidth(column) })),
         nameWidth: Math.max(NAME_WIDTH.min, Math.min(fullNameWidth, NAME_WIDTH.max, window.width * NAME_WIDTH.windowFraction)),
         isCompact,
         scrollX,
@@ -79,7 +79,7 @@ export const useTableStyles = makeStyles((palette) => ({
         textAlign: 'right',
         fontVariant: ['tabular-nums'],
     },
-    compactCell: { paddingVertical: (COMPACT_ROW_HEIGHT - typography.body.lineHeight) / 2, paddingRight: space.sm },
+    compactCell: { paddingVertical: (COMPACT_ROW_HEIGHT - typography.body.lineHeight) / 2, paddingRight: 6 },
     sorted: { backgroundColor: withAlpha(palette.primaryTint, 0.5) },
     shaded: { backgroundColor: palette.background },
 }));

@@ -1,5 +1,5 @@
 import { radius, space } from '@rosinbook/shared/theme';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useAppDispatch } from '../../state/hooks';
@@ -20,7 +20,9 @@ export function PlayShelf({ room }: { room: number }): ReactElement | null {
     const dispatch = useAppDispatch();
     const { plays, openId, starters } = usePlaybook();
     const height = Math.min(PICTURE_HEIGHT.most, room - LABEL_HEIGHT - space.md);
-    if (height < PICTURE_HEIGHT.least) return null;
+    // The thumbnails hold more elements than the board, so they render after it.
+    const isAfterFirstRender = useDeferredValue(true, false);
+    if (!isAfterFirstRender || height < PICTURE_HEIGHT.least) return null;
 
     // An unnamed drawing is on the board already, and its tile would push the others aside at the first stroke.
     const tiles = [

@@ -1,3 +1,4 @@
+import { isCjkName } from '@rosinbook/shared/roster';
 import { fitLettering, letteringOutline, type LetteringArea, type Uniform } from '@rosinbook/shared/uniform';
 import type { ReactElement } from 'react';
 import { Defs, G, Path, Text, TextPath, type TextProps } from 'react-native-svg';
@@ -36,24 +37,27 @@ export function JerseyLettering({ id, uniform, side, name = '', number }: Props)
     // An edge in the cloth's own colour keeps pinstripes from running into the letters.
     const outline = letteringOutline(uniform) ?? (uniform.pattern === 'pinstripe' ? uniform.primary : undefined);
 
-    const letter = (paint: (fontSize: number) => TextProps): ReactElement => {
-        const type = (fontSize: number): TextProps => ({
+    // CJK glyphs fall back to the regular weight of the system font. A stroke matches them to the bold numbers.
+    const syntheticBold = isCjkName(name) ? { stroke: uniform.numberColor, strokeWidth: size * 0.035 } : undefined;
+
+    const renderLayer = (getPaint: (fontSize: number) => TextProps, nameProps?: TextProps): ReactElement => {
+        const getTextProps = (fontSize: number): TextProps => ({
             fontFamily: fonts.figure,
             fontSize,
             textAnchor: 'middle',
-            ...paint(fontSize),
+            ...getPaint(fontSize),
         });
         return (
             <>
                 {lines.map((line, index) => (
-                    <Text key={index} {...type(size)}>
+                    <Text key={index} {...getTextProps(size)} {...nameProps}>
                         <TextPath href={`#${id}line${index}`} startOffset="50%">
                             {line}
                         </TextPath>
                     </Text>
                 ))}
                 {number !== undefined && (
-                    <Text x={layout.number.x} y={layout.number.y} {...type(layout.number.size)}>
+                    <Text x={layout.number.x} y={layout.number.y} {...getTextProps(layout.number.size)}>
                         {String(number)}
                     </Text>
                 )}
@@ -71,7 +75,7 @@ export function JerseyLettering({ id, uniform, side, name = '', number }: Props)
             {/* A layer of its own, since a stroke on the letters themselves would eat into them. */}
             {outline && (
                 <G testID="lettering-outline">
-                    {letter((fontSize) => ({
+                    {renderLayer((fontSize) => ({
                         fill: outline,
                         stroke: outline,
                         strokeWidth: 1.8 + fontSize * 0.05,
@@ -79,7 +83,7 @@ export function JerseyLettering({ id, uniform, side, name = '', number }: Props)
                     }))}
                 </G>
             )}
-            <G testID="lettering">{letter(() => ({ fill: uniform.numberColor }))}</G>
+            <G testID="lettering">{renderLayer(() => ({ fill: uniform.numberColor }), syntheticBold)}</G>
         </>
     );
 }

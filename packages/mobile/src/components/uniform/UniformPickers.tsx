@@ -9,16 +9,19 @@ export interface UniformPickerProps {
 }
 
 const SIX_COLUMNS_FROM = 540;
+/** Enough thumbnails to fill a phone screen. */
+const INITIAL_PRESET_COUNT = 12;
 
 export function PresetPicker({ uniform, teamName, onChange }: UniformPickerProps & { teamName: string }): ReactElement {
     const { t } = useTranslation();
     return (
         <>
-            {PRESET_GROUPS.map(({ name, uniforms }) => (
+            {PRESET_GROUPS.map(({ name, uniforms }, groupIndex) => (
                 <JerseyChoices
                     key={name}
                     title={t(`uniform.groups.${name}`)}
                     name={teamName}
+                    initialCount={groupIndex === 0 ? INITIAL_PRESET_COUNT : 0}
                     columnsAt={(width) => (width < SIX_COLUMNS_FROM ? 3 : 6)}
                     choices={uniforms.map((choice) => ({
                         label: t(`uniform.presets.${choice.preset}`),
