@@ -2,7 +2,9 @@ import { FIELD_VIEWS, frameField } from '@rosinbook/shared/field';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { createPlaybook } from '../dev/demo/createPlaybook';
 import { renderApp } from './support/renderApp';
+import { testServices } from './support/testServices';
 
 const press = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
 const layOut = (view, width, height) => act(async () => fireEvent(view, 'layout', { nativeEvent: { layout: { width, height } } }));
@@ -57,6 +59,15 @@ test('a cone dragged past the edge of the infield view stops at that edge', asyn
     const [cone] = Object.values(store.getState().tactics.records)[0].unsavedStrokes;
     expect(cone.kind).toBe('cone');
     expect(cone.points[0].x).toBeCloseTo(-offsetX / scale / FIELD_VIEWS.whole.width);
+});
+
+test('a list of 100 plays initially mounts only its first rows', async () => {
+    await renderApp('/tactics', testServices({ tactic: createPlaybook(100) }));
+
+    await act(async () => fireEvent.press(screen.getByLabelText(/switch play$/)));
+
+    expect(screen.getAllByTestId('playbook-row').length).toBeLessThan(10);
+    expect(screen.getByLabelText('Options for Play 2')).toBeOnTheScreen();
 });
 
 test('a pattern and a typed colour are saved to the team', async () => {
