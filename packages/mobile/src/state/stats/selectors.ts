@@ -37,11 +37,6 @@ export const selectSeasonAverages = createSelector([selectLatestTables], ({ batt
     Object.fromEntries(batting.rows.map(({ playerId, line }) => [playerId, { avg: avg(line), obp: obp(line) }]))
 );
 
-/** By player id, in the latest season that has games. */
-export const selectSeasonBenchInnings = createSelector([selectLatestTables], ({ innings }): Record<string, number> =>
-    Object.fromEntries(innings.rows.map(({ playerId, line }) => [playerId, line.bench ?? 0]))
-);
-
 /** The final games that a player was at, oldest first. */
 export const selectPlayerGames = createSelector(
     [(state: RootState, { teamId }: Player) => selectFinalGames(state, teamId), (_state: RootState, { id }: Player) => id],
