@@ -27,7 +27,7 @@ const faults = (page: Page) =>
 // The shorter heights are what a phone's status and home bars leave of 640 and of 568.
 for (const [width, height, locale] of [
     [360, 640, 'en-US'],
-    [360, 568, 'es-MX'],
+    [360, 568, 'ja-JP'],
     [320, 548, 'es-MX'],
 ] as const) {
     test.describe(`${width}x${height} in ${locale}`, { tag: '@scoring' }, () => {

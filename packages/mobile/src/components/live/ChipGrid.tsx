@@ -60,10 +60,10 @@ export function ChipGrid({ label, chips, rows, layout, resetKey }: Props): React
                     <View key={row} style={[styles.row, { height: layout.rowHeight }]}>
                         <View style={styles.chips}>
                             {page.slice(row * columns, (row + 1) * columns).map((chip, column) => (
-                                <PanelChip key={column} chip={chip} style={{ width }} />
+                                <PanelChip key={column} chip={chip} width={width} />
                             ))}
                         </View>
-                        {paged && isLast && <PanelChip chip={more} style={styles.more} />}
+                        {paged && isLast && <PanelChip chip={more} width={TOUCH_TARGET} />}
                     </View>
                 );
             })}
@@ -74,5 +74,4 @@ export function ChipGrid({ label, chips, rows, layout, resetKey }: Props): React
 const styles = StyleSheet.create({
     row: { flexDirection: 'row' },
     chips: { flex: 1, flexDirection: 'row' },
-    more: { width: TOUCH_TARGET },
 });

@@ -1,12 +1,17 @@
 import { radius } from '@rosinbook/shared/theme';
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
+import { twoLineEms } from '../../styles/textWidth';
 import { makeStyles } from '../../styles/theme';
 import { AppText, Icon, Touchable, type IconName } from '../common';
 import { CELL_INSET } from './liveLayout';
 
 export const CHIP_FONT_SIZE = 13;
 export const CHIP_TEXT_SCALE = 1.2;
+
+const MIN_FONT_SIZE = 11;
+const SELECTED_BORDER_WIDTH = 2;
 
 export interface ChipSpec {
     /** Unique in the panel. */
@@ -20,19 +25,34 @@ export interface ChipSpec {
     onPress?: () => void;
 }
 
+interface Props {
+    chip: ChipSpec;
+    /** In points, or as a percentage of a row whose columns were sized for its labels. */
+    width: number | `${number}%`;
+}
+
+function getMaxFontSize(label: string, width: Props['width']): number {
+    if (typeof width !== 'number') return Infinity;
+    // One point is spare, since a label of exactly the available width can still wrap.
+    return (width - 2 * (CELL_INSET + SELECTED_BORDER_WIDTH) - 1) / twoLineEms(label);
+}
+
 /** Fills a cell of the panel's fixed rows, where the common chip takes its size from its label. */
-export function PanelChip({ chip, style }: { chip: ChipSpec; style: StyleProp<ViewStyle> }): ReactElement {
+export function PanelChip({ chip, width }: Props): ReactElement {
     const styles = useStyles();
     const { id, label, icon, role, selected, onPress } = chip;
     if (!onPress) {
         return (
-            <View aria-hidden style={[styles.caption, style]}>
+            <View aria-hidden style={[styles.caption, { width }]}>
                 <AppText variant="small" color="warning" numberOfLines={1} maxFontSizeMultiplier={CHIP_TEXT_SCALE}>
                     {label}
                 </AppText>
             </View>
         );
     }
+
+    const maxFontSize = getMaxFontSize(label, width);
+    const reducedFont = maxFontSize < CHIP_FONT_SIZE && { fontSize: Math.max(maxFontSize, MIN_FONT_SIZE) };
     return (
         <Touchable
             testID={id}
@@ -40,7 +60,7 @@ export function PanelChip({ chip, style }: { chip: ChipSpec; style: StyleProp<Vi
             aria-label={label}
             aria-checked={selected}
             onPress={onPress}
-            style={[styles.cell, style]}
+            style={[styles.cell, { width }]}
         >
             <View style={[styles.chip, selected && styles.selected]}>
                 {icon ? (
@@ -52,8 +72,8 @@ export function PanelChip({ chip, style }: { chip: ChipSpec; style: StyleProp<Vi
                         align="center"
                         numberOfLines={2}
                         selectable={false}
-                        maxFontSizeMultiplier={CHIP_TEXT_SCALE}
-                        style={[styles.label, label.includes(' ') && styles.wrapping]}
+                        maxFontSizeMultiplier={clamp(maxFontSize / CHIP_FONT_SIZE, 1, CHIP_TEXT_SCALE)}
+                        style={[styles.label, reducedFont, label.includes(' ') && styles.wrapping]}
                     >
                         {label}
                     </AppText>

@@ -53,7 +53,7 @@ export function RunnerLine({ name, chips, layout, onNextRunner }: Props): ReactE
             )}
             <View role={areBases ? 'radiogroup' : 'group'} aria-label={name} style={styles.row}>
                 {chips.map((chip) => (
-                    <PanelChip key={chip.label} chip={chip} style={{ width }} />
+                    <PanelChip key={chip.label} chip={chip} width={width} />
                 ))}
             </View>
         </View>

@@ -13,7 +13,7 @@ export function PlaysPane({ game }: { game: Game }): ReactElement {
     return (
         <>
             <Segmented label={t('games.summary.tabs.plays')} options={options} value={filter} onChange={setFilter} />
-            <PlayList game={game} scoringOnly={filter === 'scoringPlays'} />
+            <PlayList key={filter} game={game} scoringOnly={filter === 'scoringPlays'} />
         </>
     );
 }
