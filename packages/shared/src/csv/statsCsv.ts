@@ -55,8 +55,8 @@ export function buildBoxScoreCsv(game: Game, teamName: string, t: Translate): st
         const pitchingTable = {
             title: t('baseball.pitchingTitle'),
             columns: BOX_SCORE_PITCHING_KEYS.map(pitchingColumn),
-            rows: sideStats.pitching,
-            total: sideStats.pitchingTotal,
+            rows: sideStats.pitching.map(({ playerId, line, count }) => ({ playerId, line: { ...line, atLeast: count.atLeast } })),
+            total: { ...sideStats.pitchingTotal, atLeast: sideStats.pitching.some(({ count }) => count.atLeast) },
         };
         csvRows.push([], [teamNames[side]], ...buildTableRows(battingTable, getPlayerName, t));
         csvRows.push([], ...buildTableRows(pitchingTable, getPlayerName, t));
