@@ -9,7 +9,7 @@ export interface HistoryStep<Value> {
     value: Value;
 }
 
-export const HISTORY_LIMIT = 50;
+const HISTORY_LIMIT = 50;
 
 export const emptyHistory = <Value>(): History<Value> => ({ past: [], future: [] });
 

@@ -12,7 +12,6 @@ export {
     getAssignment,
     getPlannedInning,
     getPlannedInningNumbers,
-    type InningAssignments,
     type Rotation,
 } from './rotation';
 export { findViolations, PLAN_RULES, type PlanRule, type Violation } from './violations';

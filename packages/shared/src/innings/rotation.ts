@@ -10,7 +10,7 @@ export const EMPTY_INNING: PlannedInning = { slots: {}, locked: [] };
 /** A field position or the bench. */
 export type Assignment = Place;
 /** One inning, by player id. A player who was not at the game has no entry. */
-export type InningAssignments = Record<string, Assignment>;
+type InningAssignments = Record<string, Assignment>;
 
 /** A team's defense over a whole game: the innings that can no longer change, followed by the planned ones. */
 export interface Rotation {

@@ -45,7 +45,7 @@ function findInEachInning(rotation: Rotation, find: (advanced: Rotation) => Viol
 }
 
 /** Violations of the rules that the planner never breaks. */
-export function findHardViolations(rotation: Rotation, restrictions: Restrictions): Violation[] {
+function findHardViolations(rotation: Rotation, restrictions: Restrictions): Violation[] {
     return findInEachInning(rotation, ({ players, plannedInnings: [inning = EMPTY_INNING], relievedPitcherIds }) =>
         players.flatMap((player): Violation[] => {
             const position = getAssignment(inning.slots, player.id);

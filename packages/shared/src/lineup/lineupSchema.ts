@@ -11,7 +11,7 @@ const positionSchema = z.enum(POSITIONS);
 /** A place in the batting order; 0 leads off. */
 const spotSchema = z.int().min(0).max(LARGEST_ROSTER);
 
-export const slotsSchema = z.partialRecord(positionSchema, idSchema);
+const slotsSchema = z.partialRecord(positionSchema, idSchema);
 
 export const lineupSchema = z.object({
     id: idSchema,

@@ -102,6 +102,6 @@ const useStyles = makeStyles((palette) => ({
         borderRadius: radius.md,
         backgroundColor: palette.primaryTint,
     },
-    label: { lineHeight: 14 },
+    label: { lineHeight: 13, paddingBottom: 2 },
     filled: { backgroundColor: palette.primary },
 }));

@@ -49,6 +49,15 @@ describe('creating a plan', () => {
         expect(getHolders(getPlan(lineup), 'SS')).toEqual(Array(6).fill('p5'));
     });
 
+    test.each([6, 7, 9])('covers %i innings with the three pitchers of the team', (inningCount) => {
+        const pitcherIds = ['p0', 'p4', 'p9'];
+        const roster = ROSTER.map((player) =>
+            pitcherIds.includes(player.id) ? player : { ...player, positions: player.positions.slice(0, 1) }
+        );
+        const plan = getPlan(createLineupPlan(STARTERS, roster, inningCount, CONTEXT), roster);
+        expect(new Set(getHolders(plan, 'P'))).toEqual(new Set(pitcherIds));
+    });
+
     test('leaves only right field open for eight players', () => {
         const roster = createRoster(8);
         expect(checkOpenPositions(getPlan(createLineupPlan(EMPTY_LINEUP, roster, 2, CONTEXT), roster))).toEqual([

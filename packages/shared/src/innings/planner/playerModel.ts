@@ -12,6 +12,8 @@ const DEFAULT_OUT_OF_POSITION_COST = 60;
 /** Equal for all players, so they only decide which positions a team of fewer than nine leaves open. */
 const OUTFIELD_BASE_COSTS: Partial<Record<Assignment, number>> = { RF: 3000, LF: 2000, CF: 1500 };
 const COST_PER_MISSING_RATING_POINT = { infield: 0.25, outfield: 0.1, bench: 0 };
+const SHORT_OUTING_LENGTH = 2;
+const LONG_OUTING_LENGTH = 3;
 
 function getFitCost(player: Player, assignment: Assignment): number {
     const candidate = assignment === 'bench' ? undefined : rankCandidates(assignment, [player])[0];
@@ -28,9 +30,20 @@ function getPitchingStatus({ pitcherId, relievedPitcherIds }: Rotation, playerId
     return relievedPitcherIds.includes(playerId) ? 'relieved' : 'unused';
 }
 
+/** Outings are long when the team's own pitchers cannot cover the game with short ones. */
+function getPreferredOutingLength(rotation: Rotation, context: PlanContext): number {
+    const { players, playedInnings, plannedInnings } = rotation;
+    const pitcherCount = players.filter(
+        (player) => player.positions.includes('P') && !findRestriction(player, 'P', context)
+    ).length;
+    const inningCount = playedInnings.length + plannedInnings.length;
+    return pitcherCount > 0 && pitcherCount * SHORT_OUTING_LENGTH < inningCount ? LONG_OUTING_LENGTH : SHORT_OUTING_LENGTH;
+}
+
 export function createPlayerModels(rotation: Rotation, context: PlanContext): PlayerModel[] {
     const { players, playedInnings, plannedInnings } = rotation;
     const benchCounts = countBenchInnings(rotation);
+    const preferredOutingLength = getPreferredOutingLength(rotation, context);
     const getSeasonBenchCount = ({ id }: Player): number => context.seasonBenchInnings[id] ?? 0;
 
     return players.map((player) => {
@@ -46,6 +59,7 @@ export function createPlayerModels(rotation: Rotation, context: PlanContext): Pl
                 locked.includes(id) ? encodeAssignment(getAssignment(slots, id)) : UNASSIGNED
             ),
             seasonBenchRank: players.filter((teammate) => getSeasonBenchCount(teammate) < getSeasonBenchCount(player)).length,
+            preferredOutingLength,
             played: {
                 benchCount: benchCounts[id] ?? 0,
                 infieldCount: zoneCounts.infield,

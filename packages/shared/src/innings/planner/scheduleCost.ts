@@ -38,6 +38,8 @@ export interface PlayerModel {
     locks: Schedule;
     /** The number of teammates with fewer bench innings this season. */
     seasonBenchRank: number;
+    /** The number of innings after which a pitcher should be relieved. */
+    preferredOutingLength: number;
     played: PlayedTotals;
 }
 
@@ -53,7 +55,7 @@ const SEASON_BENCH_RANK_COST = 1e4;
 // Preferences, on the scale of `PlayerModel.assignmentCosts`.
 const LATE_INFIELD_COST = 130;
 const PITCHING_CHANGE_COST = 60;
-const SHORT_OUTING_COST = 200;
+const SHORT_OUTING_COST = 300;
 const LONG_OUTING_COST = 200;
 const CATCHER_CHANGE_COST = 50;
 const REPEATED_CATCHER_COST = 30;
@@ -61,7 +63,8 @@ const BATTERY_OVERUSE_COST = 1500;
 const REPEATED_OUTFIELD_COST = 8;
 const POSITION_CHANGE_COST = 6;
 
-const PREFERRED_OUTING_INNINGS = 2;
+/** An outing of this length is likely to reach the pitch count that bars catching. */
+const INNINGS_PITCHED_THAT_BAR_CATCHING = 2;
 const IS_INFIELD = PLACES.map((assignment) => zoneOf(assignment) === 'infield');
 
 /** A player who may not take `assignment` sits instead, which leaves that position open. */
@@ -121,20 +124,20 @@ export function getScheduleCost(player: PlayerModel, schedule: Schedule, infield
 
         if (assignment === PITCHER) {
             pitcherCount += 1;
-            cost += Math.max(0, pitcherCount - PREFERRED_OUTING_INNINGS) * LONG_OUTING_COST;
+            cost += Math.max(0, pitcherCount - player.preferredOutingLength) * LONG_OUTING_COST;
             if (pitchingStatus === 'unused') cost += PITCHING_CHANGE_COST;
             if (catcherCount >= INNINGS_CAUGHT_THAT_BAR_PITCHING) cost += BATTERY_OVERUSE_COST;
-        } else if (assignment !== UNASSIGNED && pitchingStatus === 'pitching' && pitcherCount < PREFERRED_OUTING_INNINGS) {
-            cost += SHORT_OUTING_COST;
+        } else if (assignment !== UNASSIGNED && pitchingStatus === 'pitching' && pitcherCount < player.preferredOutingLength) {
+            cost += (player.preferredOutingLength - pitcherCount) * SHORT_OUTING_COST;
         }
         if (assignment === CATCHER) {
             cost += catcherCount * REPEATED_CATCHER_COST;
-            if (pitcherCount >= PREFERRED_OUTING_INNINGS) cost += BATTERY_OVERUSE_COST;
+            if (pitcherCount >= INNINGS_PITCHED_THAT_BAR_CATCHING) cost += BATTERY_OVERUSE_COST;
             catcherCount += 1;
         }
-        if (infieldCount === 0 && index >= infieldDeadlineIndex) {
-            cost += index === infieldDeadlineIndex && !hasUnassignedInning ? NO_INFIELD_INNING_COST : LATE_INFIELD_COST;
-        }
+        if (infieldCount === 0 && index === infieldDeadlineIndex)
+            cost += hasUnassignedInning ? LATE_INFIELD_COST : NO_INFIELD_INNING_COST;
+        if (infieldCount === 0 && index > infieldDeadlineIndex && assignment !== UNASSIGNED) cost += LATE_INFIELD_COST;
 
         pitchingStatus = getNextPitchingStatus(pitchingStatus, assignment);
         lastAssignment = assignment;

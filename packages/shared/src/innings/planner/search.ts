@@ -3,10 +3,10 @@ import { BENCH, getScheduleCost, resolveSchedule, UNASSIGNED, type PlayerModel, 
 
 const MAX_PASS_COUNT = 6;
 /** A pass that gains less than this has only exchanged positions of similar fit. */
-const MIN_PASS_IMPROVEMENT = 300;
+const MIN_PASS_IMPROVEMENT = 200;
 const MAX_PAIR_DISTANCE = 3;
 
-export interface ScheduledPlayer {
+interface ScheduledPlayer {
     player: PlayerModel;
     schedule: Schedule;
 }

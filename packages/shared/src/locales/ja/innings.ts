@@ -3,7 +3,7 @@ import type { innings as english } from '../en/innings';
 
 export const innings: Translation<typeof english> = {
     title: '守備プラン',
-    open: '守備プラン',
+    open: '守備計画',
     inning: 'イニング',
     inningNumber: '{{number}}回',
     fill: '自動で組む',
