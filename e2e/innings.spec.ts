@@ -4,7 +4,7 @@ import { createPlannedLineup } from '../dev/demo/foxesPlan';
 import { button, expect, openApp, radio, shown, tab, test, textbox } from './support/app';
 import { downloadFile } from './support/files';
 import { arriveLate } from './support/games';
-import { batterNames, dragPlayer, slot } from './support/lineup';
+import { batterNames, dragPlayer, field, slot } from './support/lineup';
 import { endGame, panel, score } from './support/live';
 import { readRow } from './support/season';
 
@@ -78,9 +78,9 @@ test('a pitcher dragged into a later inning is locked there, and Auto plans arou
     await tab(page, 'Defense').tap();
 
     await radio(page, 'Inning 2').tap();
-    await dragPlayer(slot(page, 'Shortstop'), slot(page, 'Pitcher'));
+    await dragPlayer(button(field(page), /Theo Novak/), slot(page, 'Pitcher'));
     await button(page, 'Auto').tap();
-    await expect(slot(page, 'Pitcher')).toHaveAccessibleName(/^Pitcher: Mateo Ortiz, Locked/);
+    await expect(slot(page, 'Pitcher')).toHaveAccessibleName(/^Pitcher: Theo Novak, Locked/);
 
     await radio(page, 'Inning 1').tap();
     await expect(slot(page, 'Pitcher')).toHaveAccessibleName('Pitcher: Haru Tanaka');

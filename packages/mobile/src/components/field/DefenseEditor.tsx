@@ -73,7 +73,7 @@ function SizedEditor({ defense, rail, room, ...actions }: Props & { room: Size }
                     />
                     {rail && <View style={styles.rail}>{rail}</View>}
                 </View>
-                <FieldHint defense={defense} />
+                <FieldHint defense={defense} compact={layout.cramped} />
             </ScrollView>
             <Bench defense={defense} layout={layout} session={session} lifted={lifted} onPress={setOpenPlayer} />
             {lifted && <CarriedToken player={lifted} uniform={defense.uniform} size={layout.tokenSize} session={session} />}
