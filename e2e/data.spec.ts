@@ -34,7 +34,7 @@ test.describe('roster import', { tag: '@data' }, () => {
         await previewCsv(page, ['Name,Age,Shirt', 'Bo Hart,11,1']);
         await button(page, 'Number').tap();
         await radio(page, /^Shirt/).tap();
-        await expect(textbox(page, 'Number of Bo Hart')).toHaveValue('1');
+        await expect(textbox(page, 'Number for Bo Hart')).toHaveValue('1');
     });
 
     test('invalid numbers block the import until they are corrected or excluded', async ({ page }) => {
@@ -44,8 +44,8 @@ test.describe('roster import', { tag: '@data' }, () => {
         await expect(shown(page, 'Enter a number from 0 to 99.')).toBeVisible();
         await expect(shown(page, 'Needs a number.')).toBeVisible();
 
-        await textbox(page, 'Number of Bo Hart').fill('1');
-        await textbox(page, 'Number of Ivy Cole').fill('3');
+        await textbox(page, 'Number for Bo Hart').fill('1');
+        await textbox(page, 'Number for Ivy Cole').fill('3');
         await checkbox(page, 'Al Poe').tap();
         await button(page, 'Import 2 players').tap();
         await tab(page, 'Team').tap();

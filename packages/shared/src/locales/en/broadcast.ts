@@ -66,7 +66,7 @@ export const broadcast = {
         notSetUp: 'This copy of Rosinbook was built without a live-sharing server.',
         signedOut: 'Your sign-in wasn’t accepted. Sign in again.',
         notOwner: 'This game was shared from another Google account. Sign in with that one, or start a new link.',
-        overLimit: 'The server’s limit has been reached, on a game’s length or on games shared. Scoring carries on as usual.',
+        overLimit: 'The server’s limit on a game’s length or on shared games has been reached. You can keep scoring as usual.',
         invalid: 'The server didn’t accept this game. Update Rosinbook and try again.',
         noPrompt: 'Google’s sign-in page didn’t open. Allow pop-ups in your browser, then try again.',
     },

@@ -17,7 +17,6 @@ export const common = {
     rename: 'Rename',
     duplicate: 'Duplicate',
     delete: 'Delete',
-    share: 'Share',
     undo: 'Undo',
     redo: 'Redo',
     retry: 'Try again',

@@ -31,7 +31,7 @@ export const innings = {
         returnToMound: 'Returns to the mound',
         openPosition: 'A position is open',
         unevenBench: 'Sits again before others have sat as much',
-        consecutiveBench: 'Sits two innings running',
+        consecutiveBench: 'Sits two innings in a row',
         noInfieldInning: 'No infield inning by the fourth',
         seasonBench: 'Has sat more this season, and sits more today',
         batteryOutOfPosition: 'Pitches or catches out of position',
@@ -56,6 +56,6 @@ export const innings = {
         playersChanged: 'Someone arrived or left since the plan was made.',
         pitcherChanged: 'The pitcher is not the one in the plan.',
         defenseChanged: 'The plan no longer fits the game.',
-        replanned: 'The innings left are replanned.',
+        replanned: 'The remaining innings are replanned.',
     },
 };

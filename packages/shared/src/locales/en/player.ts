@@ -3,7 +3,7 @@ export const player = {
     compare: 'Compare',
     compareWith: 'Compare with',
     nobody: 'Nobody',
-    noGames: "Stats, ratings and playing time appear here after this player's first finished game.",
+    noGames: 'Stats, ratings and playing time appear here after this player’s first finished game.',
     gameRatings: 'Game ratings',
     rating: 'Rating',
     noRatings: 'No ratings yet. Open a game in the log below to rate its players.',

@@ -26,7 +26,7 @@ export const settings = {
             lineup: 'Lineup',
             game: 'Game',
             summary: 'Game summary',
-            tactic: 'Play',
+            tactic: 'Tactical play',
             event: 'Event',
             broadcast: 'Broadcast',
         },

@@ -6,10 +6,10 @@ export const share = {
     shareImage: 'Share image',
     saveImage: 'Save image',
     saved: 'Image saved',
-    denied: 'Rosinbook may not add to your photos. You can still share the image.',
+    denied: 'Rosinbook isn’t allowed to add to your photos. You can still share the image.',
     failed: 'That could not be shared. Try again.',
     permissions: {
-        pick: "Rosinbook uses the photo you pick as a player's picture.",
+        pick: 'Rosinbook uses the photo you pick as a player’s picture.',
         save: 'Rosinbook saves the images you export to your photos.',
     },
 };

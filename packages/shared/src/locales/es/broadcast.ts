@@ -2,7 +2,7 @@ import type { Translation } from '../../i18n';
 import type { broadcast as english } from '../en/broadcast';
 
 export const broadcast: Translation<typeof english> = {
-    title: 'Compartir en vivo',
+    title: 'Transmisión',
     goLive: 'Transmitir',
     goLiveAgain: 'Volver a transmitir',
     stop: 'Detener transmisión',
@@ -11,11 +11,11 @@ export const broadcast: Translation<typeof english> = {
         body: 'Escanean un código y ven cada jugada en su teléfono, sin app y sin cuenta.',
     },
     privacy:
-        'Cualquiera con el enlace puede verlo. Las fotos, valoraciones y notas se quedan en este teléfono. La página se borra {{days}} días después de la última jugada.',
+        'Cualquiera con el enlace puede verlo. Las fotos, habilidades, calificaciones y notas se quedan en este teléfono. La página se elimina {{days}} días después de la última jugada.',
     signIn: {
         button: 'Iniciar sesión con Google',
         why: 'Inicias sesión para que solo tú puedas cambiar la página.',
-        again: 'Inicia sesión para seguir compartiendo. Tus jugadas están guardadas en este teléfono y se enviarán en orden.',
+        again: 'Inicia sesión para seguir transmitiendo. Tus jugadas están guardadas en este teléfono y se enviarán en orden.',
         backToApp: 'Volver a Rosinbook',
     },
     names: {
@@ -46,7 +46,7 @@ export const broadcast: Translation<typeof english> = {
         signIn: 'Inicia sesión',
         blocked: 'Sin enviar',
         stopped: 'Detenida',
-        ended: 'Compartido',
+        ended: 'Compartida',
     },
     status: {
         live_one: 'En vivo, {{count}} espectador',
@@ -54,22 +54,23 @@ export const broadcast: Translation<typeof english> = {
         waiting_one: '{{count}} jugada en espera de envío',
         waiting_other: '{{count}} jugadas en espera de envío',
         connecting: 'Conectando con la transmisión',
-        signIn: 'Inicia sesión para seguir compartiendo',
+        signIn: 'Inicia sesión para seguir transmitiendo',
         blocked: 'Las jugadas no se están enviando',
         stopped: 'Transmisión detenida',
-        ended: 'Resultado final compartido',
+        ended: 'Marcador final compartido',
     },
     notes: {
         offline: 'Sigue anotando. Cada jugada se enviará, en orden, cuando vuelva la conexión.',
-        stopped: 'El público ve el juego como estaba al detenerlo. El enlace será el mismo cuando vuelvas a transmitir.',
+        stopped:
+            'El público ve el juego como estaba al detener la transmisión. El enlace será el mismo cuando vuelvas a transmitir.',
         publishing: 'Creando el enlace. Puedes volver y seguir anotando.',
     },
     problems: {
         unreachable: 'No se pudo conectar. Revisa tu conexión e inténtalo de nuevo.',
         notSetUp: 'Esta copia de Rosinbook no tiene un servidor de transmisión configurado.',
         signedOut: 'No se aceptó tu sesión. Iníciala de nuevo.',
-        notOwner: 'Este juego se compartió desde otra cuenta de Google. Inicia sesión con ella o crea un enlace nuevo.',
-        overLimit: 'Se alcanzó el límite del servidor, por duración del juego o por juegos compartidos. Puedes seguir anotando.',
+        notOwner: 'Este juego se transmitió desde otra cuenta de Google. Inicia sesión con ella o crea un enlace nuevo.',
+        overLimit: 'Se alcanzó el límite del servidor, por duración del juego o por juegos transmitidos. Puedes seguir anotando.',
         invalid: 'El servidor no aceptó este juego. Actualiza Rosinbook e inténtalo de nuevo.',
         noPrompt: 'No se abrió la página de Google. Permite las ventanas emergentes en tu navegador e inténtalo de nuevo.',
     },
@@ -95,6 +96,6 @@ export const broadcast: Translation<typeof english> = {
         title: '{{team}} vs. {{opponent}}',
         description: 'Sigue el marcador, las jugadas y las estadísticas. No necesitas una app.',
     },
-    cheers_one: '{{count}} porra',
-    cheers_other: '{{count}} porras',
+    cheers_one: '{{count}} ánimo',
+    cheers_other: '{{count}} ánimos',
 };

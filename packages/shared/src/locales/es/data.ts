@@ -59,7 +59,7 @@ export const data: Translation<typeof english> = {
             empty: 'No incluye jugadores. Pega una lista o elige un archivo.',
             unmatchedQuote: 'Hay unas comillas (") fuera de lugar y no se distinguen las filas. Quítalas e inténtalo de nuevo.',
             noNameColumn:
-                'No se encontró una columna con nombres de jugadores. Agrega un encabezado como «Nombre» o escribe un jugador por línea.',
+                'No se encontró una columna con nombres de jugadores. Agrega un encabezado como “Nombre” o escribe un jugador por línea.',
             readFailed: 'No se pudo abrir el archivo. Cópialo a este dispositivo o pega sus celdas.',
         },
     },
@@ -80,7 +80,7 @@ export const data: Translation<typeof english> = {
             player: 'Jugadores',
             lineup: 'Alineaciones',
             game: 'Juegos',
-            tactic: 'Jugadas',
+            tactic: 'Jugadas tácticas',
             event: 'Eventos',
             photo: 'Fotos',
         },
@@ -107,6 +107,6 @@ export const data: Translation<typeof english> = {
         roster: 'Exportar plantilla en CSV',
         season: 'Exportar estadísticas',
         hint: 'Un archivo CSV para cualquier hoja de cálculo',
-        boxScore: 'Exportar estadísticas en CSV',
+        boxScore: 'Exportar números en CSV',
     },
 };

@@ -3,7 +3,7 @@ import type { innings as english } from '../en/innings';
 
 export const innings: Translation<typeof english> = {
     title: 'Rotación',
-    open: 'Planear entradas',
+    open: 'Planear rotación',
     inning: 'Entrada',
     inningNumber: 'Entrada {{number}}',
     fill: 'Llenar entradas',
@@ -13,11 +13,11 @@ export const innings: Translation<typeof english> = {
     empty: {
         title: 'Un turno justo para todos',
         message: 'Un toque rota la banca y las posiciones. Se mantienen tu primera entrada y lo que fijaste.',
-        orderNotice: 'La rotación cambia el orden de bateo a Todos, así nadie cambia de turno al rotar.',
+        orderNotice: 'La rotación cambia el orden de bateo a “Todos”; así nadie cambia de turno al rotar.',
     },
-    orderSwitched: 'El orden de bateo ahora es Todos.',
-    paused: 'La rotación está en pausa. Vuelve con el orden Todos.',
-    fair: 'Justa para todos: cumple cada regla.',
+    orderSwitched: 'El orden de bateo ahora es “Todos”.',
+    paused: 'La rotación está en pausa. Vuelve con el orden “Todos”.',
+    fair: 'Justa para todos: cumple todas las reglas.',
     allPlayed: 'No quedan entradas por planear.',
     noAlternative: 'Lo fijado y las posiciones vetadas no permiten otra rotación.',
     noFairerPlan: 'No se encontró una rotación más justa con estos jugadores, lo fijado y la primera entrada.',
@@ -26,7 +26,7 @@ export const innings: Translation<typeof english> = {
         outfield: 'JA',
         bench: 'BA',
     },
-    legend: 'CU: cuadro, con lanzador y receptor. JA: jardín. BA: banca. Toca un jugador para cambiar o fijar una entrada.',
+    legend: 'CU: cuadro, con lanzador y receptor. JA: jardín. BA: banca. Toca a un jugador para cambiar o fijar una entrada.',
     rules: {
         barredPosition: 'En una posición vetada',
         restingPitcher: 'Lanza durante su descanso',

@@ -31,7 +31,7 @@ export const lineup: Translation<typeof english> = {
     },
     bench: {
         empty: 'No hay nadie en la banca.',
-        drop: 'Suelta aquí para ir a la banca',
+        drop: 'Suelta aquí: va a la banca',
         list: 'Banca: {{names}}',
     },
     sheet: {

@@ -6,7 +6,7 @@ export const player: Translation<typeof english> = {
     compare: 'Comparar',
     compareWith: 'Comparar con',
     nobody: 'Nadie',
-    noGames: 'Las estadísticas, calificaciones y el tiempo de juego aparecen aquí tras su primer juego terminado.',
+    noGames: 'Las estadísticas, las calificaciones y el tiempo de juego aparecen aquí tras su primer juego terminado.',
     gameRatings: 'Calificación por juego',
     rating: 'Calificación',
     noRatings: 'Aún no hay calificaciones. Abre un juego de la lista de abajo para calificar.',

@@ -32,7 +32,7 @@ export const schedule: Translation<typeof english> = {
     editEvent: 'Editar evento',
     editNamed: 'Editar evento: {{name}}',
     setUpGame: 'Preparar juego',
-    resume: 'Continuar',
+    resume: 'Reanudar',
     deleteEvent: 'Eliminar evento',
     deleteLater_one: 'Eliminar esta sesión y la siguiente',
     deleteLater_other: 'Eliminar esta sesión y las {{count}} siguientes',
@@ -62,6 +62,6 @@ export const schedule: Translation<typeof english> = {
         untilBeforeStart: 'Elige el día de la primera sesión o uno posterior.',
         untilTooFar: 'Un entrenamiento puede repetirse hasta un año.',
     },
-    emptyTitle: 'Aún no hay planes',
+    emptyTitle: 'Aún no hay eventos',
     emptyMessage: 'Elige un día y agrega un juego o un entrenamiento.',
 };

@@ -29,7 +29,7 @@ export const settings: Translation<typeof english> = {
             lineup: 'Alineación',
             game: 'Juego',
             summary: 'Resumen del juego',
-            tactic: 'Jugada',
+            tactic: 'Jugada táctica',
             event: 'Evento',
             broadcast: 'Transmisión',
         },

@@ -20,7 +20,6 @@ export const common: Translation<typeof english> = {
     rename: '名前を変更',
     duplicate: '複製',
     delete: '削除',
-    share: '共有',
     undo: '元に戻す',
     redo: 'やり直す',
     retry: '再試行',

@@ -15,7 +15,7 @@ export const data: Translation<typeof english> = {
         confirm_other: '{{count}}人を取り込む',
         done_other: '{{count}}人を取り込みました',
         nothingNew: '新しく取り込む選手はいません。',
-        fixNumbers_other: '{{count}}人の背番号を確認してください。入力するか、チェックを外します。',
+        fixNumbers_other: '{{count}}人の背番号が未入力か重複しています。入力するか、チェックを外してください。',
         players: '選手 · {{count}}',
         skipped: 'スキップ · {{count}}',
         numberOf: '{{name}}の背番号',
@@ -91,7 +91,7 @@ export const data: Translation<typeof english> = {
         confirmOverwrite: '置き換えて復元',
         done: 'バックアップを復元しました',
         storageFull: '空き容量が足りないため、何も変更していません。容量を確保してもう一度お試しください。',
-        errorTitle: '復元していません',
+        errorTitle: '復元できませんでした',
         errors: {
             tooLarge: '64MBを超えており、Rosinbookのバックアップとしては大きすぎます。',
             unknownFormat: 'Rosinbookのバックアップではありません。名前がRosinbookで始まる.jsonファイルを選んでください。',
@@ -104,6 +104,6 @@ export const data: Translation<typeof english> = {
         roster: '名簿をCSVで書き出す',
         season: '成績を書き出す',
         hint: '表計算ソフトで開けるCSVファイル',
-        boxScore: 'ボックススコアをCSVで書き出す',
+        boxScore: '個人成績をCSVで書き出す',
     },
 };

@@ -75,7 +75,7 @@ export const lineup: Translation<typeof english> = {
         cleanup: '走者をかえす：パワー{{pow}}',
     },
     actions: {
-        auto: 'おまかせ',
+        auto: '自動',
         tactics: '作戦',
         saved: '保存済み',
         startGame: '試合開始',

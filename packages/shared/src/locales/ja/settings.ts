@@ -27,7 +27,7 @@ export const settings: Translation<typeof english> = {
             player: '選手',
             lineup: 'オーダー',
             game: '試合',
-            summary: '試合結果',
+            summary: '試合のまとめ',
             tactic: '作戦',
             event: '予定',
             broadcast: '配信',

@@ -4,7 +4,7 @@ import type { spectator as english } from '../en/spectator';
 export const spectator: Translation<typeof english> = {
     language: '言語',
     languageFailed: '言語を読み込めませんでした。接続を確認して再読み込みしてください。',
-    tryAgain: 'もう一度試す',
+    tryAgain: '再試行',
     team: 'チーム',
     watching: '{{viewers}}人 観戦中',
     score: '{{away}} {{awayRuns}}、{{home}} {{homeRuns}}',
@@ -55,7 +55,7 @@ export const spectator: Translation<typeof english> = {
         },
         gone: {
             title: '試合が見つかりません',
-            text: 'リンクが不完全か、期限切れか、コーチが削除しました。新しいリンクをコーチに聞いてください。',
+            text: 'リンクが不完全か、期限切れか、削除されています。コーチに新しいリンクをもらってください。',
         },
         noLink: {
             title: '試合をライブで観戦',
@@ -83,7 +83,7 @@ export const spectator: Translation<typeof english> = {
             none: 'まだプレーはありません',
         },
         scoring: {
-            label: '得点シーン',
+            label: '得点経過',
             none: 'まだ得点はありません',
         },
         updates: 'プレーはここに自動で表示されます。再読み込みは不要です。',
@@ -109,7 +109,7 @@ export const spectator: Translation<typeof english> = {
         atBat: '打席',
         onDeck: '次の打者',
         leadsOff: '次の先頭',
-        left: '退いた選手',
+        left: '退出済み',
     },
     cheer: {
         title: '{{team}}を応援しよう',

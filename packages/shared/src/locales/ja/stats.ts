@@ -52,7 +52,7 @@ export const stats: Translation<typeof english> = {
     noRows: 'これらの試合には、まだこの成績がありません。',
     guest: '助っ人',
     leaders: '部門別トップ',
-    tied: '{{players}}人が同率',
+    tied: '{{players}}人タイ',
     minimum: '率の部門は、打者は{{plateAppearances}}打席以上、投手は{{innings}}イニング以上が対象です。',
     playingTime: '守備イニング',
     zones: {

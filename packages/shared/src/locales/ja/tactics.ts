@@ -47,7 +47,7 @@ export const tactics: Translation<typeof english> = {
     newPlay: '新しい作戦',
     switchPlay: '{{name}}、作戦を切り替える',
     saveTitle: '作戦を保存',
-    renameTitle: '作戦の名前を変更',
+    renameTitle: '作戦名を変更',
     duplicateTitle: '作戦を複製',
     share: '作戦を共有',
     starters: {

@@ -27,7 +27,7 @@ export const uniform: Translation<typeof english> = {
     },
     customColor: '色を作る',
     code: 'カラーコード',
-    invalidCode: '#1749B3 のようなカラーコードを入力してください。',
+    invalidCode: '#1749B3のようなカラーコードを入力してください。',
     hue: '色相',
     shade: '彩度と明るさ',
     shadeHint: 'ダブルタップで彩度と明るさを切り替えます。',

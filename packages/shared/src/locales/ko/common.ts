@@ -20,7 +20,6 @@ export const common: Translation<typeof english> = {
     rename: '이름 바꾸기',
     duplicate: '복제',
     delete: '삭제',
-    share: '공유',
     undo: '되돌리기',
     redo: '다시 실행',
     retry: '다시 시도',

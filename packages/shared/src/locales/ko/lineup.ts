@@ -76,7 +76,7 @@ export const lineup: Translation<typeof english> = {
     },
     actions: {
         auto: '자동',
-        tactics: '전술',
+        tactics: '작전',
         saved: '저장됨',
         startGame: '경기 시작',
         export: '내보내기',
@@ -92,7 +92,7 @@ export const lineup: Translation<typeof english> = {
         batters_other: '타자 {{count}}명',
         new: '새 라인업',
         saveTitle: '라인업 저장',
-        renameTitle: '라인업 이름 변경',
+        renameTitle: '라인업 이름 바꾸기',
         duplicateTitle: '라인업 복제',
         upToDate: '저장했습니다. 이후 변경 사항은 자동으로 저장됩니다.',
     },

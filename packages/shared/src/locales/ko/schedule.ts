@@ -19,7 +19,7 @@ export const schedule: Translation<typeof english> = {
         halfOfDay: '오전 또는 오후',
         am: '오전',
         pm: '오후',
-        earlier: '1분 앞으로 당기기',
+        earlier: '1분 앞당기기',
         later: '1분 늦추기',
     },
     kinds: {

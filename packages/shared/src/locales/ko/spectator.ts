@@ -29,7 +29,7 @@ export const spectator: Translation<typeof english> = {
     notice: {
         own: {
             title: '다시 연결하는 중',
-            text: '내 연결이 끊겼습니다. 연결되면 점수가 자동으로 갱신됩니다.',
+            text: '인터넷 연결이 끊겼습니다. 연결되면 점수가 자동으로 갱신됩니다.',
         },
         coach: {
             title: '다시 연결하는 중',
@@ -66,7 +66,7 @@ export const spectator: Translation<typeof english> = {
             text: '페이지를 다시 불러오면 경기로 돌아갑니다.',
         },
     },
-    runners: '루상의 주자',
+    runners: '누상의 주자',
     atBat: '타석 · {{slot}}번 타자',
     today: '{{atBats}}타수 {{hits}}안타 · {{results}}',
     hitsFor: '{{atBats}}타수 {{hits}}안타',

@@ -52,7 +52,7 @@ export const stats: Translation<typeof english> = {
     noRows: '이 경기들에는 아직 해당 기록이 없습니다.',
     guest: '게스트',
     leaders: '부문별 1위',
-    tied: '{{players}}명 공동',
+    tied: '공동 {{players}}명',
     minimum: '비율 부문은 타자 {{plateAppearances}}타석, 투수 {{innings}}이닝 이상이 기준입니다.',
     playingTime: '출전 이닝',
     zones: {
@@ -62,10 +62,10 @@ export const stats: Translation<typeof english> = {
         benchShare: '벤치 %',
     },
     innings: {
-        infield: '내야 수비 이닝 (투수, 포수 포함)',
+        infield: '내야 수비 이닝(투수·포수 포함)',
         outfield: '외야 수비 이닝',
         bench: '수비 때 벤치에 있던 이닝',
-        benchShare: '참석한 이닝 중 벤치에 있던 비율',
+        benchShare: '출석한 이닝 중 벤치에 있던 비율',
         position: '{{position}} 수비 이닝',
     },
     charts: {

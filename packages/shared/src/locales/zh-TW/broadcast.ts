@@ -2,19 +2,19 @@ import type { Translation } from '../../i18n';
 import type { broadcast as english } from '../en/broadcast';
 
 export const broadcast: Translation<typeof english> = {
-    title: '即時分享',
+    title: '即時轉播',
     goLive: '開始轉播',
     goLiveAgain: '恢復轉播',
     stop: '停止轉播',
     intro: {
         title: '讓家人一起看比賽',
-        body: '只要掃描 QR 碼，不用 App 也不用帳號，就能在自己的手機看到每個攻防。',
+        body: '只要掃描 QR 碼，不用 App 也不用帳號，就能在自己的手機看到所有賽況。',
     },
-    privacy: '有連結的人都能觀看。照片、評分與備註只留在這支手機。頁面會在最後一筆紀錄的 {{days}} 天後刪除。',
+    privacy: '有連結的人都能觀看。照片、能力值、評分與備註只留在這支手機。頁面會在最後一筆紀錄的 {{days}} 天後刪除。',
     signIn: {
         button: '使用 Google 帳戶登入',
         why: '登入後，只有你能更動這場比賽的頁面。',
-        again: '請登入以繼續分享。紀錄都存在這支手機，會依序傳送。',
+        again: '請登入以繼續轉播。紀錄都存在這支手機，會依序傳送。',
         backToApp: '返回 Rosinbook',
     },
     names: {
@@ -39,7 +39,7 @@ export const broadcast: Translation<typeof english> = {
         share: '分享連結',
     },
     pill: {
-        live: '直播中 · {{viewers}}',
+        live: '轉播中 · {{viewers}}',
         waiting: '{{plays}} 筆待傳',
         connecting: '連線中',
         signIn: '請登入',
@@ -50,8 +50,8 @@ export const broadcast: Translation<typeof english> = {
     status: {
         live_other: '轉播中，{{count}} 人觀看',
         waiting_other: '{{count}} 筆紀錄等待傳送',
-        connecting: '正在連線至即時分享',
-        signIn: '請登入以繼續分享',
+        connecting: '正在連線至即時轉播',
+        signIn: '請登入以繼續轉播',
         blocked: '紀錄目前無法傳送',
         stopped: '轉播已停止',
         ended: '已分享最終比分',
@@ -62,11 +62,11 @@ export const broadcast: Translation<typeof english> = {
         publishing: '正在建立連結。你可以返回繼續記錄。',
     },
     problems: {
-        unreachable: '無法連上即時分享。請檢查網路後再試一次。',
-        notSetUp: '這個版本的 Rosinbook 未設定即時分享伺服器。',
+        unreachable: '無法連上即時轉播。請檢查網路後再試一次。',
+        notSetUp: '這個版本的 Rosinbook 未設定即時轉播伺服器。',
         signedOut: '登入未通過驗證，請重新登入。',
-        notOwner: '這場比賽是用另一個 Google 帳戶分享的。請改用該帳戶登入，或建立新連結。',
-        overLimit: '比賽長度或分享場數已達伺服器上限。仍可照常記錄。',
+        notOwner: '這場比賽是用另一個 Google 帳戶轉播的。請改用該帳戶登入，或建立新連結。',
+        overLimit: '比賽長度或轉播場數已達伺服器上限。仍可照常記錄。',
         invalid: '伺服器未接受這場比賽。請更新 Rosinbook 後再試一次。',
         noPrompt: '無法開啟 Google 登入頁面。請在瀏覽器允許彈出式視窗後再試一次。',
     },
@@ -75,21 +75,21 @@ export const broadcast: Translation<typeof english> = {
         action: '刪除轉播',
         title: '要刪除這場轉播嗎？',
         body: '這支手機一連上網路，連結就會對所有人失效。比賽仍會保留在這支手機。',
-        pending: '已刪除的轉播仍可觀看，直到這支手機連上網路並登入當初分享的帳戶。',
+        pending: '已刪除的轉播仍可觀看，直到這支手機連上網路並登入當初轉播的帳戶。',
     },
     account: {
-        title: '即時分享',
+        title: '即時轉播',
         signedIn: '已使用 Google 帳戶登入',
-        onlyToShare: '只有即時分享比賽時才需要',
+        onlyToShare: '只有即時轉播比賽時才需要',
         signOut: '登出',
         delete: '刪除帳號',
-        deleteTitle: '要刪除即時分享帳號嗎？',
+        deleteTitle: '要刪除即時轉播帳號嗎？',
         deleteBody: '你分享過的連結都會失效。球隊與比賽仍會保留在這支手機。',
         deleted: '已刪除帳號',
     },
     preview: {
         title: '{{team}} 對 {{opponent}}',
-        description: '不用 App，即可查看比分、賽況與攻守紀錄。',
+        description: '不用 App，即可查看比分、賽況與攻守數據。',
     },
     cheers_other: '{{count}} 次加油',
 };

@@ -18,7 +18,7 @@ export const data: Translation<typeof english> = {
         fixNumbers_other: '有 {{count}} 位球員的背號需要修正。請輸入背號或取消勾選。',
         players: '球員 · {{count}}',
         skipped: '已略過 · {{count}}',
-        numberOf: '{{name}}的背號',
+        numberOf: '{{name}} 的背號',
         unrecognized: '無法辨識：{{words}}',
         action: {
             create: '新增',
@@ -85,7 +85,7 @@ export const data: Translation<typeof english> = {
         conflicts: '與這部裝置不同，裝置上的可能較新：{{items}}。',
         keep: '保留這部裝置的版本',
         overwrite: '使用備份的版本',
-        overwriteHint: '在這裡做的變更，以及被取代比賽的直播連結都會消失。',
+        overwriteHint: '在這裡做的變更，以及被取代比賽的轉播連結都會消失。',
         confirm: '還原',
         confirmOverwrite: '取代並還原',
         done: '已還原備份',

@@ -19,7 +19,7 @@ export const innings: Translation<typeof english> = {
     paused: '各局守備表已暫停，打序改回「全員」即可恢復。',
     fair: '對每個人都公平，所有規則都符合。',
     allPlayed: '已經沒有可安排的局數。',
-    noAlternative: '受鎖定與禁排位置限制，沒有其他排法。',
+    noAlternative: '受鎖定與禁排守位限制，沒有其他排法。',
     noFairerPlan: '以目前的球員、鎖定與第一局安排，找不到更公平的排法。',
     zoneShort: {
         infield: '內',
@@ -28,7 +28,7 @@ export const innings: Translation<typeof english> = {
     },
     legend: '內：內野（含投手與捕手），外：外野，休：板凳。點選球員可更改或鎖定。',
     rules: {
-        barredPosition: '被排在禁排位置',
+        barredPosition: '被排在禁排守位',
         restingPitcher: '休息期間仍登板',
         ineligibleCatcher: '投球數過多仍擔任捕手',
         returnToMound: '退場後再度登板',
@@ -37,7 +37,7 @@ export const innings: Translation<typeof english> = {
         consecutiveBench: '連續兩局坐板凳',
         noInfieldInning: '前四局沒有守過內野',
         seasonBench: '本季坐得較多，今天也較多',
-        batteryOutOfPosition: '非本職的投手或捕手',
+        batteryOutOfPosition: '擔任非慣守的投手或捕手',
     },
     sheet: {
         position: '守備位置',

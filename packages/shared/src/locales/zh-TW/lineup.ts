@@ -89,7 +89,7 @@ export const lineup: Translation<typeof english> = {
         switch: '切換陣容：{{name}}',
         defaultName: '陣容 {{number}}',
         draft: '草稿',
-        batters_other: '{{count}} 名打者',
+        batters_other: '{{count}} 位打者',
         new: '新增陣容',
         saveTitle: '儲存陣容',
         renameTitle: '重新命名陣容',

@@ -48,7 +48,7 @@ export const schedule: Translation<typeof english> = {
         place: '地點',
         note: '備註',
         repeat: '每週重複',
-        every: '每個{{weekday}}',
+        every: '每{{weekday}}',
         until: '重複至',
         sessions_other: '共 {{count}} 次',
         changeLater_other: '一併變更之後的 {{count}} 次練習',

@@ -30,7 +30,7 @@ export const settings: Translation<typeof english> = {
             summary: '比賽摘要',
             tactic: '戰術',
             event: '行程',
-            broadcast: '直播',
+            broadcast: '轉播',
         },
     },
 };

@@ -12,10 +12,10 @@ export const spectator: Translation<typeof english> = {
     finalAfter: '終場/{{innings}}局',
     endOf: '{{innings}}局結束',
     pill: {
-        live: '直播中',
+        live: '轉播中',
         waiting: '等待中',
         stopped: '已停止',
-        suspended: '比賽暫停',
+        suspended: '保留比賽',
         final: '終場',
     },
     tabs: {
@@ -36,11 +36,11 @@ export const spectator: Translation<typeof english> = {
             text: '教練的手機目前離線，恢復後會補上所有賽況。',
         },
         stopped: {
-            title: '教練已停止直播',
-            text: '這是最後收到的比分。直播恢復後會在這裡繼續。',
+            title: '教練已停止轉播',
+            text: '這是最後收到的比分。轉播恢復後會在這裡繼續。',
         },
         suspended: {
-            title: '比賽暫停中',
+            title: '比賽保留，擇期續賽',
             text: '請保留這個連結，以便觀看後續比賽。',
         },
     },
@@ -89,7 +89,7 @@ export const spectator: Translation<typeof english> = {
         updates: '賽況會即時顯示在這裡，不需要重新整理。',
     },
     result: {
-        win: '{{team}}獲勝',
+        win: '{{team}} 獲勝',
         tie: '雙方平手',
         thanks: '感謝你的觀看。',
         lastOut: '最後一個出局數',
@@ -112,12 +112,12 @@ export const spectator: Translation<typeof english> = {
         left: '已離場',
     },
     cheer: {
-        title: '為{{team}}加油',
+        title: '為 {{team}} 加油',
         hint: '所有觀眾的加油都會累計，每秒可按一次。',
         offline: '連線恢復後就能繼續加油。',
         sent: '已送出加油。',
         kinds: {
-            clap: '好球！',
+            clap: '漂亮！',
             fire: '手感火燙！',
             heart: '太愛了！',
             star: '大明星！',

@@ -48,7 +48,7 @@ export const tactics: Translation<typeof english> = {
     switchPlay: '{{name}}，切換戰術',
     saveTitle: '儲存戰術',
     renameTitle: '重新命名戰術',
-    duplicateTitle: '複製戰術',
+    duplicateTitle: '建立戰術副本',
     share: '分享戰術',
     starters: {
         bunt: {
