@@ -6,5 +6,5 @@ export const onboarding: Translation<typeof english> = {
     teamName: 'Nombre del equipo',
     teamExample: 'p. ej., Zorros del Río',
     start: 'Crear equipo',
-    privacy: 'Sin cuenta. Funciona sin conexión y tus datos se quedan en este dispositivo.',
+    privacy: 'No necesitas cuenta. Funciona sin conexión y tus datos se quedan en este dispositivo.',
 };

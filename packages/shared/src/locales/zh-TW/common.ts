@@ -37,7 +37,7 @@ export const common: Translation<typeof english> = {
     keepEditing: '繼續編輯',
     errors: {
         invalid: '請檢查這個欄位。',
-        nameRequired: '請輸入名稱。',
+        nameRequired: '請填寫這個欄位。',
         nameTooLong: '請勿超過 60 個字。',
         noteTooLong: '請勿超過 1,000 個字。',
         numberRange: '請輸入 0 到 99 的號碼。',
