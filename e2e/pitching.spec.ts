@@ -10,7 +10,7 @@ test('pitch limits warn on the card, carry rest into the next game and never blo
     await expect(radio(page, 'Off')).toBeChecked();
     await radio(page, 'Ages 9–10').tap();
     await button(page, 'Daily maximum Up to 75').tap();
-    await textbox(page, 'Most pitches').fill('67');
+    await textbox(page, 'Maximum pitches').fill('67');
     await button(page, 'Save').tap();
     await expect(button(page, 'Daily maximum Up to 67')).toBeVisible();
 

@@ -25,7 +25,6 @@ test('Spanish has a singular wherever English does', () => {
 
 test.each(LANGUAGES.slice(1))('%s has no English phrase left in it', (language) => {
     const english = Object.fromEntries(flatten(APP_TEXTS.en));
-    // Spanish-speaking scorers say "wild pitch" and "passed ball".
-    const isPhrase = (text) => /[a-z]{2,} [a-z]{2,}/i.test(text.replace(/{{.*?}}|wild pitch|passed ball/gi, '|'));
+    const isPhrase = (text) => /[a-z]{2,} [a-z]{2,}/i.test(text.replace(/{{.*?}}/g, '|'));
     expect(flatten(APP_TEXTS[language]).filter(([key, text]) => text === english[key] && isPhrase(text))).toEqual([]);
 });

@@ -76,7 +76,7 @@ export const data = {
             player: 'Players',
             lineup: 'Lineups',
             game: 'Games',
-            tactic: 'Tactical plays',
+            tactic: 'Tactics',
             event: 'Events',
             photo: 'Photos',
         },

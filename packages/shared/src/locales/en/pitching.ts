@@ -39,7 +39,7 @@ export const pitching = {
         total: 'Enter a number from 0 to 999.',
     },
     fields: {
-        limit: 'Most pitches',
+        limit: 'Maximum pitches',
         total: 'Pitches in this game',
     },
     limits: {
@@ -62,7 +62,7 @@ export const pitching = {
     },
     finishBatter: {
         title: 'Finish the batter',
-        detail: 'Rest follows the first pitch to the last batter, as in Little League.',
+        detail: 'Rest is based on the count at the first pitch to the last batter, as in Little League.',
     },
     protectCatchers: {
         title: 'Protect catchers',

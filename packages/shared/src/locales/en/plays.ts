@@ -192,7 +192,7 @@ export const plays = {
     },
     refusals: {
         gameOver: 'This game is final. Reopen it to keep scoring.',
-        noRunOnThirdOut: 'No run scores when the third out is a force, or the batter before first.',
+        noRunOnThirdOut: 'No run scores if the third out is a force or the batter is out before first.',
         noRunToCredit: 'No RBI to give: there is no run to credit and no runner to bring in.',
     },
     next: {
@@ -209,7 +209,7 @@ export const plays = {
             action: 'End game',
         },
         tie: {
-            reason: 'Tied. Score on for extra innings, or end here.',
+            reason: 'Tied. Play extra innings, or end here.',
             action: 'End as a tie',
         },
         runCap: {

@@ -80,7 +80,7 @@ export const data: Translation<typeof english> = {
             player: 'Jugadores',
             lineup: 'Alineaciones',
             game: 'Juegos',
-            tactic: 'Jugadas tácticas',
+            tactic: 'Tácticas',
             event: 'Eventos',
             photo: 'Fotos',
         },

@@ -12,7 +12,7 @@ export const games: Translation<typeof english> = {
         message: 'Anota un juego aquí y las estadísticas de la temporada se llenan solas.',
     },
     state: {
-        draft: 'Sin empezar',
+        draft: 'Sin iniciar',
         inProgress: 'En juego',
         suspended: 'Suspendido',
         final: 'Final',
@@ -20,7 +20,7 @@ export const games: Translation<typeof english> = {
         scoreOnly: 'Solo marcador',
     },
     continue: {
-        draft: 'Empezar juego',
+        draft: 'Iniciar juego',
         inProgress: 'Volver a anotar',
         suspended: 'Reanudar juego',
         final: 'Reabrir juego',

@@ -3,7 +3,7 @@ import type { live as english } from '../en/live';
 
 export const live: Translation<typeof english> = {
     lineScore: {
-        title: 'Pizarra por entradas',
+        title: 'Carreras por entrada',
         inning: 'Entrada {{inning}}: {{awayName}} {{top}}, {{homeName}} {{bottom}}',
         totals: '{{name}}: carreras {{runs}}, hits {{hits}}, errores {{errors}}',
     },
@@ -67,12 +67,12 @@ export const live: Translation<typeof english> = {
         message: 'El marcador final será {{us}} {{ourRuns}}, {{them}} {{theirRuns}}.',
     },
     more: {
-        logDetail: 'Cambia, inserta o borra una jugada',
-        logWithMisfits_one: 'Registro de jugadas: {{count}} jugada ya no encaja',
-        logWithMisfits_other: 'Registro de jugadas: {{count}} jugadas ya no encajan',
-        catchUpDetail: 'Fija cuenta, outs, corredores o bateador',
+        logDetail: 'Cambia, inserta o elimina una jugada',
+        logWithMisfits_one: 'Jugadas: {{count}} ya no encaja',
+        logWithMisfits_other: 'Jugadas: {{count}} ya no encajan',
+        catchUpDetail: 'Ajusta cuenta, outs, corredores o bateador',
         swapSides: 'Invertir local y visitante',
-        boxScore: 'Resumen del juego',
+        boxScore: 'Números del juego',
         edit: 'Editar juego',
         suspend: 'Suspender juego',
         end: 'Terminar juego',

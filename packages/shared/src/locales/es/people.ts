@@ -12,7 +12,7 @@ export const people: Translation<typeof english> = {
     pitchCounts: {
         title: 'Corregir lanzamientos',
         correct: 'Corregir',
-        correctFor: 'Corregir la cuenta de {{name}}',
+        correctFor: 'Corregir el conteo de {{name}}',
     },
     spot: {
         pinchHit: 'Bateador emergente por {{name}}',
@@ -35,7 +35,7 @@ export const people: Translation<typeof english> = {
             detail: 'El corredor de cortesía solo corre: {{name}} sigue en el juego.',
         },
         newRunner: 'Nuevo corredor',
-        lastOut: 'Último bateador out',
+        lastOut: 'Último out al bate',
     },
     defense: {
         title: 'Posiciones y formación',
@@ -51,13 +51,13 @@ export const people: Translation<typeof english> = {
         later: 'Bajar a {{name}}',
     },
     arrival: {
-        title: 'Llegó alguien más',
+        title: 'Alguien llega tarde',
         place: 'Dónde entra',
         order: 'Batea al final',
         bench: 'A la banca',
         returns: 'Vuelve a su turno',
         newcomer: 'Alguien fuera de la plantilla',
-        joinsRoster: 'También entra a la plantilla, para guardar sus números de hoy.',
+        joinsRoster: 'También entra a la plantilla, para guardar sus estadísticas de hoy.',
     },
     leave: {
         title: 'Alguien se va',
@@ -75,7 +75,7 @@ export const people: Translation<typeof english> = {
         optional: 'El número y el nombre son opcionales.',
         identify: 'Número y nombre de {{name}}',
         remove: 'Quitar al bateador {{slot}}',
-        append: 'Añadir bateador {{slot}}',
+        append: 'Agregar bateador {{slot}}',
         appendDetail: 'Su orden es más largo y le toca a este bateador.',
     },
 };

@@ -27,7 +27,7 @@ export const pitching: Translation<typeof english> = {
         resting: 'Hoy debe descansar',
         thirdDay: 'Tercer día seguido',
         caught: 'Ya recibió demasiado',
-        unsure: 'Revisa la cuenta',
+        unsure: 'Revisa el conteo',
         restAtLeast: 'Descansa {{count}}+ días',
     },
     marks: {
@@ -61,11 +61,11 @@ export const pitching: Translation<typeof english> = {
     },
     noThirdDay: {
         title: 'Nunca tres días seguidos',
-        detail: 'Tras lanzar dos días se descansa uno, sin importar la cuenta.',
+        detail: 'Tras lanzar dos días se descansa uno, sin importar el conteo.',
     },
     finishBatter: {
         title: 'Terminar con el bateador',
-        detail: 'El descanso se cuenta por el primer lanzamiento al último bateador, como en Pequeñas Ligas.',
+        detail: 'El descanso depende del conteo en el primer lanzamiento al último bateador, como en Pequeñas Ligas.',
     },
     protectCatchers: {
         title: 'Proteger a los receptores',

@@ -90,7 +90,7 @@ export const plays: Translation<typeof en> = {
         BALL: 'Bola.',
         STRIKE: 'Strike.',
         FOUL: 'Foul.',
-        RUN: 'Se añade una carrera.',
+        RUN: 'Se agrega una carrera.',
         PLACE: 'Corredor de entrada extra.',
         END_HALF: 'Termina la media entrada.',
         RULES: 'Cambian las reglas del juego.',
@@ -109,7 +109,7 @@ export const plays: Translation<typeof en> = {
         orderUpdated: 'Orden de bateo actualizado.',
         batters_one: '{{count}} bateador.',
         batters_other: '{{count}} bateadores.',
-        pitchTotal: 'La cuenta de lanzamientos de {{name}} queda en {{total}}.',
+        pitchTotal: 'El conteo de lanzamientos de {{name}} queda en {{total}}.',
     },
     takesPosition: {
         P: '{{name}} entra a lanzar.',
@@ -124,7 +124,7 @@ export const plays: Translation<typeof en> = {
         DH: '{{name}} pasa a bateador designado.',
     },
     formations: {
-        standard: 'La defensa vuelve a su formación normal.',
+        standard: 'La defensa vuelve a su formación estándar.',
         shiftLeft: 'La defensa se carga a la izquierda.',
         shiftRight: 'La defensa se carga a la derecha.',
     },
@@ -153,7 +153,7 @@ export const plays: Translation<typeof en> = {
         steal: 'BR',
         caughtStealing: 'OR',
         pickoff: 'VIR',
-        wildPitch: 'WP',
+        wildPitch: 'LD',
         passedBall: 'PB',
         balk: 'BK',
         indifference: 'ID',
@@ -216,7 +216,7 @@ export const plays: Translation<typeof en> = {
             action: 'Terminar en empate',
         },
         runCap: {
-            reason: 'Se alcanzó el tope de carreras.',
+            reason: 'Se llegó al límite de carreras.',
             action: 'Cambiar de lado',
         },
         placeRunner: {

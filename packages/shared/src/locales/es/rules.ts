@@ -35,7 +35,7 @@ export const rules: Translation<typeof english> = {
         },
         rulebook: {
             title: 'Reglamento',
-            detail: 'Reconstruye la media entrada sin errores ni passed balls.',
+            detail: 'Reconstruye la media entrada sin errores ni bolas pasadas.',
         },
     },
     brief: {

@@ -16,14 +16,14 @@ export const games: Translation<typeof english> = {
         inProgress: '試合中',
         suspended: '中断中',
         final: '試合終了',
-        finalAfter: '{{innings}}回終了',
+        finalAfter: '終了/{{innings}}回',
         scoreOnly: 'スコアのみ',
     },
     continue: {
         draft: '試合開始',
         inProgress: '記録に戻る',
         suspended: '試合を再開',
-        final: '終了を取り消して続ける',
+        final: '記録を再開',
     },
     delete: '試合を削除',
     deleted: '{{opponent}}戦を削除しました',
@@ -35,7 +35,7 @@ export const games: Translation<typeof english> = {
         },
         opponent: '対戦相手',
         date: '日時',
-        side: '後攻 / 先攻',
+        side: '先攻・後攻',
         bats: {
             home: '守備から始まります。',
             away: '攻撃から始まります。',
@@ -116,6 +116,6 @@ export const games: Translation<typeof english> = {
     attendance: {
         title: '出欠',
         count: '{{total}}人中{{present}}人',
-        hint: '欠席者の代わりに、この試合だけ控え選手が入ります。',
+        hint: '欠席者の代わりに、この試合だけベンチの選手が入ります。',
     },
 };

@@ -16,7 +16,7 @@ export const lineup: Translation<typeof english> = {
     },
     field: {
         label: 'フィールド',
-        start: '選手をドラッグするか、守備位置をタップします。',
+        start: '選手をドラッグ、または守備位置をタップ。',
         coverage: '守備範囲',
         holder: '{{position}}：{{name}}',
         vacant: '{{position}}：選手を選ぶ',

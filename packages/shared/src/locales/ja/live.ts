@@ -14,7 +14,7 @@ export const live: Translation<typeof english> = {
         title: '直前のプレー',
         playBall: 'プレーボール！',
         keysHint: '打者の結果をタップします。1球ごとの記録は任意です。',
-        runnerHint: '盗塁はグラウンドの走者をタップします。',
+        runnerHint: '盗塁はフィールドの走者をタップします。',
         adjust: 'このプレーを修正',
         moreChoices: 'ほかの選択肢',
         nextRunner: '{{name}}：次の走者を表示',
@@ -71,7 +71,7 @@ export const live: Translation<typeof english> = {
         logWithMisfits_other: 'プレー記録：つじつまの合わないプレーが{{count}}件',
         catchUpDetail: 'カウント・アウト・走者・打者を設定',
         swapSides: '先攻と後攻を入れ替える',
-        boxScore: 'ボックススコア',
+        boxScore: '個人成績',
         edit: '試合を編集',
         suspend: '試合を中断',
         end: '試合終了',
@@ -79,6 +79,6 @@ export const live: Translation<typeof english> = {
     feedback: {
         rbiCredited: '{{name}}に打点を記録しました。',
         runAddedToPreviousHalf: '直前の攻撃に1点を追加しました。',
-        correctionUndone: '直前の修正を取り消しました。',
+        correctionUndone: '直前の修正を元に戻しました。',
     },
 };

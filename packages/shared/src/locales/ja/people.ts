@@ -38,7 +38,7 @@ export const people: Translation<typeof english> = {
         lastOut: '直前にアウトになった打者',
     },
     defense: {
-        title: '守備位置とシフト',
+        title: '守備位置と守備隊形',
         open: '空き：{{positions}}',
     },
     order: {

@@ -65,7 +65,7 @@ export const pitching: Translation<typeof english> = {
     },
     protectCatchers: {
         title: '捕手の保護',
-        detail: '{{pitches}}球以上投げた日は捕手を、{{innings}}イニング以上捕手をした日は投手をできません。',
+        detail: '{{pitches}}球以上投げた日は捕手を、{{innings}}イニング以上捕手をした日は投手を務められません。',
     },
     after: {
         title: '試合後の休養',

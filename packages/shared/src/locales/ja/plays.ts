@@ -62,7 +62,7 @@ export const plays: Translation<typeof en> = {
         wildPitch: '暴投。',
         passedBall: '捕逸。',
         balk: 'ボーク。',
-        indifference: '守備側の無関心。',
+        indifference: '無関心進塁。',
     },
     errorBy: {
         P: '投手の失策。',
@@ -90,7 +90,7 @@ export const plays: Translation<typeof en> = {
         FOUL: 'ファウル。',
         RUN: '1点を追加。',
         PLACE: 'タイブレークの走者。',
-        END_HALF: '攻守交代。',
+        END_HALF: 'チェンジ。',
         RULES: '試合ルールを変更。',
         SIDES: '先攻と後攻を入れ替え。',
     },
@@ -103,7 +103,7 @@ export const plays: Translation<typeof en> = {
         arrives: '{{name}}が合流。',
         leaves: '{{name}}が試合を離れる。',
         spotIsOut: 'その打順はアウトになる。',
-        lineupUpdated: 'メンバーを更新。',
+        lineupUpdated: 'オーダーを更新。',
         orderUpdated: '打順を更新。',
         batters_other: '打者{{count}}人。',
         pitchTotal: '{{name}}の投球数を{{total}}に修正。',
@@ -213,8 +213,8 @@ export const plays: Translation<typeof en> = {
             action: '引き分けで終了',
         },
         runCap: {
-            reason: 'この回の得点上限に達しました。',
-            action: '攻守交代',
+            reason: 'この回の得点制限に達しました。',
+            action: 'チェンジ',
         },
         placeRunner: {
             reason: 'タイブレーク：走者は{{name}}です。',

@@ -13,7 +13,7 @@ export const rules: Translation<typeof english> = {
     },
     runCap: {
         title: '得点制限',
-        detail: '決められた得点に達したら攻守交代します。',
+        detail: '決められた得点に達したらチェンジします。',
         runs: '1イニングの上限',
         open: '最終回は無制限',
         openDetail: '最終回と延長戦には上限がありません。',
@@ -30,7 +30,7 @@ export const rules: Translation<typeof english> = {
         title: '自責点',
         simple: {
             title: 'かんたん',
-            detail: '失策のあったイニングの失点は、すべて自責点になりません。',
+            detail: '失策のあったイニングの失点は、すべて非自責点になります。',
         },
         rulebook: {
             title: '公認野球規則',

@@ -15,7 +15,7 @@ export const corrections: Translation<typeof english> = {
     endHalfHere: '여기서 공수 교대',
     addMissing: '빠진 플레이 추가',
     misfits: {
-        afterThirdOut: '이미 공수 교대가 끝나 기록에 반영되지 않습니다.',
+        afterThirdOut: '이미 공수가 바뀐 뒤라 기록에 반영되지 않습니다.',
         halfUnfinished: '세 번째 아웃 없이 공수가 바뀝니다.',
         runnerMissing: '이 플레이의 주자가 베이스에 없습니다.',
         runnerElsewhere: '주자의 출발 베이스가 달라졌습니다.',

@@ -16,7 +16,7 @@ export const games: Translation<typeof english> = {
         inProgress: '진행 중',
         suspended: '일시 중단',
         final: '경기 종료',
-        finalAfter: '{{innings}}회 종료',
+        finalAfter: '종료/{{innings}}회',
         scoreOnly: '점수만 입력',
     },
     continue: {
@@ -35,7 +35,7 @@ export const games: Translation<typeof english> = {
         },
         opponent: '상대 팀',
         date: '날짜',
-        side: '홈 / 원정',
+        side: '홈 또는 원정',
         bats: {
             home: '수비부터 시작합니다.',
             away: '공격부터 시작합니다.',
@@ -49,7 +49,7 @@ export const games: Translation<typeof english> = {
         auto: '자동',
         moreLineups: '더 보기…',
         everyoneBats: '전원 타격',
-        openPositions: '빈 자리: {{positions}}. 그대로 시작하고 선수가 오면 추가할 수 있습니다.',
+        openPositions: '빈자리: {{positions}}. 그대로 시작하고 선수가 오면 추가할 수 있습니다.',
         noPlayers: '선수가 없으면 점수만 남고 개인 기록은 남지 않습니다.',
         notToday: '오늘이 아닙니다. 투수 휴식일은 이 날짜부터 계산됩니다.',
         runsRange: '0부터 99까지의 점수를 입력하세요.',
@@ -81,7 +81,7 @@ export const games: Translation<typeof english> = {
         title: '경기 요약',
         tabs: {
             box: '박스 스코어',
-            plays: '경기 내용',
+            plays: '플레이',
             ratings: '평점',
         },
         scoringPlays: '득점 장면',
@@ -114,8 +114,8 @@ export const games: Translation<typeof english> = {
         },
     },
     attendance: {
-        title: '참석 선수',
+        title: '출석 선수',
         count: '{{total}}명 중 {{present}}명',
-        hint: '빈 자리는 이 경기에 한해 벤치 선수가 채웁니다.',
+        hint: '빈자리는 이 경기에 한해 벤치 선수가 채웁니다.',
     },
 };

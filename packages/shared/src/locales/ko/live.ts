@@ -14,7 +14,7 @@ export const live: Translation<typeof english> = {
         title: '직전 플레이',
         playBall: '플레이 볼!',
         keysHint: '타자의 결과를 누르세요. 투구 기록은 선택입니다.',
-        runnerHint: '도루는 그라운드의 주자를 누르세요.',
+        runnerHint: '도루는 필드의 주자를 누르세요.',
         adjust: '이 플레이 수정',
         moreChoices: '다른 선택지',
         nextRunner: '{{name}}: 다음 주자 보기',
@@ -71,7 +71,7 @@ export const live: Translation<typeof english> = {
         logWithMisfits_other: '플레이 기록: 맞지 않는 플레이 {{count}}개',
         catchUpDetail: '볼카운트, 아웃, 주자, 타자를 설정합니다',
         swapSides: '홈과 원정 바꾸기',
-        boxScore: '경기 기록표',
+        boxScore: '박스 스코어',
         edit: '경기 수정',
         suspend: '경기 일시 중단',
         end: '경기 종료',
@@ -79,6 +79,6 @@ export const live: Translation<typeof english> = {
     feedback: {
         rbiCredited: '{{name}}에게 타점을 기록했습니다.',
         runAddedToPreviousHalf: '방금 끝난 공격에 1점을 추가했습니다.',
-        correctionUndone: '마지막 수정을 취소했습니다.',
+        correctionUndone: '마지막 수정을 되돌렸습니다.',
     },
 };

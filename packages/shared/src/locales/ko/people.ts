@@ -24,7 +24,7 @@ export const people: Translation<typeof english> = {
         otherBatterHint: '선택한 타자부터 타순이 이어집니다.',
     },
     runner: {
-        title: '{{name}} 대신 주자',
+        title: '{{name}} 대신 대주자',
         kind: '주자 교체 방식',
         pinch: {
             title: '대주자',
@@ -38,8 +38,8 @@ export const people: Translation<typeof english> = {
         lastOut: '마지막으로 아웃된 타자',
     },
     defense: {
-        title: '수비 위치와 시프트',
-        open: '빈 자리: {{positions}}',
+        title: '포지션과 수비 대형',
+        open: '빈자리: {{positions}}',
     },
     order: {
         title: '우리 타순',

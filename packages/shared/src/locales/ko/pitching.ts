@@ -34,8 +34,8 @@ export const pitching: Translation<typeof english> = {
         dailyMaximum: '하루 한도 도달',
     },
     errors: {
-        limit: '1에서 200 사이의 숫자를 입력하세요.',
-        total: '0에서 999 사이의 숫자를 입력하세요.',
+        limit: '1부터 200까지의 숫자를 입력하세요.',
+        total: '0부터 999까지의 숫자를 입력하세요.',
     },
     fields: {
         limit: '최대 투구수',

@@ -82,7 +82,7 @@ export const plays: Translation<typeof en> = {
     countTo: '{{name}} 타석, {{balls}}-{{strikes}}.',
     atBat: '타자 {{name}}.',
     basesEmpty: '주자 없음.',
-    caughtUp: '상황을 맞췄습니다.',
+    caughtUp: '상황 맞춤.',
     automaticOut: '{{name}} 타순 자동 아웃.',
     events: {
         BALL: '볼.',
@@ -106,7 +106,7 @@ export const plays: Translation<typeof en> = {
         lineupUpdated: '라인업 수정.',
         orderUpdated: '타순 수정.',
         batters_other: '타자 {{count}}명.',
-        pitchTotal: '{{name}} 투구수를 {{total}}개로 수정.',
+        pitchTotal: '{{name}} 투구수를 {{total}}구로 수정.',
     },
     takesPosition: {
         P: '투수 {{name}} 등판.',
@@ -122,8 +122,8 @@ export const plays: Translation<typeof en> = {
     },
     formations: {
         standard: '기본 수비로 전환.',
-        shiftLeft: '왼쪽 수비 시프트.',
-        shiftRight: '오른쪽 수비 시프트.',
+        shiftLeft: '좌측 시프트로 전환.',
+        shiftRight: '우측 시프트로 전환.',
     },
     names: {
         batter: '{{slot}}번 타자',
@@ -192,7 +192,7 @@ export const plays: Translation<typeof en> = {
     },
     refusals: {
         gameOver: '종료된 경기입니다. 계속 기록하려면 경기를 다시 여세요.',
-        noRunOnThirdOut: '세 번째 아웃이 포스 아웃이거나 타자가 1루 전에 아웃되면 득점이 인정되지 않습니다.',
+        noRunOnThirdOut: '세 번째 아웃이 포스 아웃이거나 타자가 1루 도달 전에 아웃되면 득점이 인정되지 않습니다.',
         noRunToCredit: '타점으로 줄 득점도, 불러들일 주자도 없습니다.',
     },
     next: {

@@ -2,7 +2,7 @@ import type { Translation } from '../../i18n';
 import type { corrections as english } from '../en/corrections';
 
 export const corrections: Translation<typeof english> = {
-    title: '逐打席紀錄',
+    title: '比賽紀錄',
     hint: '點一下紀錄即可修正。',
     emptyTitle: '還沒有紀錄',
     emptyMessage: '記下的每一筆都會列在這裡，隨時可以修正。',

@@ -15,8 +15,8 @@ export const games: Translation<typeof english> = {
         draft: '尚未開始',
         inProgress: '進行中',
         suspended: '保留比賽',
-        final: '比賽結束',
-        finalAfter: '{{innings}} 局結束',
+        final: '終場',
+        finalAfter: '終場/{{innings}}局',
         scoreOnly: '僅比分',
     },
     continue: {
@@ -57,7 +57,7 @@ export const games: Translation<typeof english> = {
     edit: {
         title: '編輯比賽',
         rules: '本場比賽的規則',
-        sidesSettled: '主客隊只能在第一球之前對調。',
+        sidesSettled: '主客隊只能在第一球之前互換。',
     },
     ratings: {
         title: '為球員評分',

@@ -3,19 +3,19 @@ import type { live as english } from '../en/live';
 
 export const live: Translation<typeof english> = {
     lineScore: {
-        title: '逐局比分',
+        title: '各局比分',
         inning: '第{{inning}}局：{{awayName}} {{top}}，{{homeName}} {{bottom}}',
         totals: '{{name}}：得分{{runs}}，安打{{hits}}，失誤{{errors}}',
     },
     panel: {
-        variants: '這一球',
+        variants: '這一筆',
         errorBy: '失誤的野手',
         secondErrorBy: '第二次失誤',
-        title: '上一球',
+        title: '上一筆',
         playBall: '比賽開始！',
         keysHint: '點一下打擊結果。逐球記錄可省略。',
         runnerHint: '要記盜壘，請點場上的跑者。',
-        adjust: '調整這一球',
+        adjust: '調整這一筆',
         moreChoices: '更多選項',
         nextRunner: '{{name}}：顯示下一位跑者',
         runnerPlays: '跑壘狀況',
@@ -26,7 +26,7 @@ export const live: Translation<typeof english> = {
     bases: '壘上跑者',
     reopen: '重新開啟',
     resume: '繼續比賽',
-    suspended: '這場比賽已暫停。',
+    suspended: '比賽保留，擇期續賽。',
     keys: {
         title: '記錄按鍵',
         ball: '壞球',
@@ -64,21 +64,21 @@ export const live: Translation<typeof english> = {
     },
     endGame: {
         title: '要結束比賽嗎？',
-        message: '最終比分為{{us}} {{ourRuns}}，{{them}} {{theirRuns}}。',
+        message: '最終比分為 {{us}} {{ourRuns}}，{{them}} {{theirRuns}}。',
     },
     more: {
-        logDetail: '修改、插入或刪除任何一球',
-        logWithMisfits_other: '比賽紀錄：{{count}}筆紀錄前後不符',
+        logDetail: '修改、插入或刪除任一筆紀錄',
+        logWithMisfits_other: '比賽紀錄：有 {{count}} 筆紀錄對不上',
         catchUpDetail: '設定球數、出局數、跑者或打者',
-        swapSides: '對調主客隊',
+        swapSides: '互換主客隊',
         boxScore: '攻守數據',
         edit: '編輯比賽',
-        suspend: '暫停比賽',
+        suspend: '保留比賽',
         end: '結束比賽',
     },
     feedback: {
-        rbiCredited: '打點已記給{{name}}。',
-        runAddedToPreviousHalf: '已在剛結束的半局加上1分。',
-        correctionUndone: '已復原上一次的更正。',
+        rbiCredited: '打點已記給 {{name}}。',
+        runAddedToPreviousHalf: '已在剛結束的半局加上 1 分。',
+        correctionUndone: '已復原上一次的修正。',
     },
 };

@@ -57,7 +57,7 @@ export const people: Translation<typeof english> = {
         bench: '板凳待命',
         returns: '回到原本的棒次',
         newcomer: '不在名單上的球員',
-        joinsRoster: '也會加入名單，以保留今天的成績。',
+        joinsRoster: '也會加入名單，以保留今天的數據。',
     },
     leave: {
         title: '球員提前離場',
@@ -74,7 +74,7 @@ export const people: Translation<typeof english> = {
         optional: '背號與姓名都可以不填。',
         identify: '{{name}} 的背號與姓名',
         remove: '移除第 {{slot}} 棒',
-        append: '新增第{{slot}}棒',
-        appendDetail: '對手的打序較長，現在輪到這位打者。',
+        append: '新增第 {{slot}} 棒',
+        appendDetail: '對方的打序較長，現在輪到這位打者。',
     },
 };

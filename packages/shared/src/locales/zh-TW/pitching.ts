@@ -57,11 +57,11 @@ export const pitching: Translation<typeof english> = {
     },
     noThirdDay: {
         title: '不可連投三天',
-        detail: '連投兩天後，不論球數都要休息一天。',
+        detail: '連投兩天後，不論投球數都要休息一天。',
     },
     finishBatter: {
         title: '可投完該打席',
-        detail: '比照世界少棒聯盟，以對最後一名打者的第一球計算休息天數。',
+        detail: '比照世界少棒聯盟，以對最後一位打者的第一球計算休息天數。',
     },
     protectCatchers: {
         title: '保護捕手',
