@@ -4,6 +4,7 @@ import { gameDeleted } from '@rosinbook/mobile/src/state/games/gamesSlice';
 import { changeGame } from '@rosinbook/mobile/src/state/games/thunks';
 import { teamDeleted } from '@rosinbook/mobile/src/state/records';
 import { END_GAME, joinGame, ratePlayer, UNDO } from '@rosinbook/shared/game';
+import { DEFAULT_SETTINGS } from '@rosinbook/shared/storage';
 import { FOXES, FOXES_PLAYERS } from '../dev/demo/foxes';
 import { GAME_ID, livePhone, wait } from './support/coachPhone';
 
@@ -22,7 +23,7 @@ afterEach(() => {
 });
 
 test('a tap while live is still one write', async () => {
-    const { phone, spectator } = await livePhone();
+    const { phone, spectator } = await livePhone(undefined, { settings: [{ ...DEFAULT_SETTINGS, activeGameId: GAME_ID }] });
     const before = phone.storage().writes.length;
     phone.press('single');
     await wait(LONG_ENOUGH);

@@ -6,6 +6,7 @@ import { teamDeleted } from '@rosinbook/mobile/src/state/records';
 import { settingsChanged } from '@rosinbook/mobile/src/state/settings/settingsSlice';
 import { createGame, encodeGame, END_GAME, pressKey, recordEvent, START_GAME, summarizeGame, UNDO } from '@rosinbook/shared/game';
 import { autoLineup, createLineup } from '@rosinbook/shared/lineup';
+import { DEFAULT_SETTINGS } from '@rosinbook/shared/storage';
 import fc from 'fast-check';
 import { FOXES, FOXES_PLAYERS } from '../dev/demo/foxes';
 import { simulateGame } from '../dev/demo/simulateGame';
@@ -39,7 +40,10 @@ beforeEach(() => jest.useFakeTimers());
 
 test('a tap is one write of one key, and launch reads no final game', async () => {
     const game = started('live');
-    const { save, storage } = await open({ game: [finished('old'), game] });
+    const { save, storage } = await open({
+        game: [finished('old'), game],
+        settings: [{ ...DEFAULT_SETTINGS, activeGameId: game.id }],
+    });
     await save(gameSaved(pressed(game, 'single')));
 
     expect(storage.writes.map(({ key }) => key)).toEqual(['game:live']);

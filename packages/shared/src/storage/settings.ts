@@ -10,6 +10,8 @@ export const settingsSchema = z.object({
     language: z.enum(LANGUAGES).optional(),
     theme: z.enum(THEME_CHOICES),
     activeTeamId: idSchema.optional(),
+    /** The game last changed while in progress. It may have ended or been deleted since. */
+    activeGameId: idSchema.optional(),
     googleUserId: z.string().optional(),
     lastBackupAt: instantSchema.optional(),
     /** Unreadable keys that the coach has been told about. Settings goes on listing them. */
