@@ -1,5 +1,7 @@
-import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
-import { summarizeGame, type Game, type GameSummary } from '@rosinbook/shared/game';
+import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
+import { foldGame, recordEvent, summarizeGame, updateOurPlayers, type Game, type GameSummary } from '@rosinbook/shared/game';
+import type { Player } from '@rosinbook/shared/roster';
+import { playerSaved, playersSaved } from '../players/playersSlice';
 import { byId, dropTeam, recordsLoaded, teamDeleted } from '../records';
 
 interface GamesState {
@@ -10,6 +12,16 @@ interface GamesState {
 }
 
 const initialState: GamesState = { records: {}, summaries: {} };
+
+/** A game holds its own copy of each name and number. An unfinished game follows the roster; a final one keeps its copy. */
+function updatePlayersInGames(state: GamesState, players: Player[]): void {
+    // `foldGame` memoises by identity, so it needs the games themselves instead of Immer's drafts.
+    for (const game of Object.values(original(state.records) ?? {})) {
+        if (game.state !== 'inProgress' && game.state !== 'suspended') continue;
+        const event = updateOurPlayers(foldGame(game).now, players);
+        if (event) state.records[game.id] = freeze(recordEvent(game, event));
+    }
+}
 
 export const gamesSlice = createSlice({
     name: 'games',
@@ -35,6 +47,8 @@ export const gamesSlice = createSlice({
                 records: byId(payload.game),
                 summaries: freeze(byId(payload.summary)),
             }))
+            .addCase(playerSaved, (state, { payload: player }) => updatePlayersInGames(state, [player]))
+            .addCase(playersSaved, (state, { payload: players }) => updatePlayersInGames(state, players))
             .addCase(teamDeleted, (state, { payload: teamId }) => {
                 dropTeam(state.records, teamId);
                 dropTeam(state.summaries, teamId);

@@ -145,6 +145,13 @@ export function setOrder(now: Situation, side: Side, batters: readonly GamePlaye
 export const identifyPlayer = (now: Situation, side: Side, player: GamePlayer): GameEvent =>
     changeDefense(now, side, { players: [player] });
 
+/** Copies the names and numbers of `rosterPlayers` to those of them who are in the game. Undefined if none differs. */
+export function updateOurPlayers(now: Situation, rosterPlayers: readonly GamePlayer[]): SubEvent | undefined {
+    const players = rosterPlayers.filter(({ id }) => now.us.players.some((player) => player.id === id));
+    const event = changeDefense(now, 'us', { players });
+    return event.players ? event : undefined;
+}
+
 export function correctPitchTotal(side: Side, playerId: string, total: number): GameEvent {
     return { type: 'PITCH_TOTAL', side, playerId, total: Math.min(Math.max(Math.round(total) || 0, 0), MAX_PITCH_TOTAL) };
 }
