@@ -166,6 +166,38 @@ describe('restoring records', () => {
         expect(storage.values).toEqual(before);
         expect(store.getState()).toBe(stateBefore);
     });
+
+    test('rolls back at every storage capacity when a long game is overwritten by a short one', async () => {
+        const longGame = recordEvent(finished('long'), START_GAME);
+        const otherIds = ['second', 'third', 'fourth'];
+        const records = { game: [started('long'), ...otherIds.map((id) => pressed(started(id), 'single'))] };
+        for (let freeLength = 1000; freeLength <= 5000; freeLength += 250) {
+            const { store, storage } = await open({ game: [longGame, ...otherIds.map(started)] });
+            const expectedValues = new Map(storage.values);
+            storage.capacity = storage.used + freeLength;
+            await expect(store.dispatch(restoreRecords(records))).rejects.toThrow('full');
+            expect(storage.values).toEqual(expectedValues);
+        }
+    });
+
+    test('keeps the plays scored after a restore whose rollback failed', async () => {
+        const game = pressed(started('live'), 'single');
+        const { store, save, storage } = await open({ game: [game] });
+        const remove = jest.spyOn(storage, 'remove').mockRejectedValue(new Error('disk I/O error'));
+        await expect(store.dispatch(restoreRecords({ game: [started('live')] }))).rejects.toThrow('I/O');
+        remove.mockRestore();
+
+        await save(gameSaved(pressed(game, 'homeRun')));
+        expect((await restart(storage.values)).getState().games.records.live.journal).toHaveLength(3);
+    });
+
+    test('succeeds if only the cleanup after the commit fails', async () => {
+        const { store, storage } = await open();
+        const remove = storage.remove.bind(storage);
+        storage.remove = (key) => (key === 'transaction' ? remove(key) : Promise.reject(new Error('disk I/O error')));
+        await store.dispatch(restoreRecords({ player: incoming.player }));
+        expect(store.getState().players.records.ortiz.name).toBe('Mateo Ortiz Vega');
+    });
 });
 
 test('launch removes the photos that no player uses', async () => {

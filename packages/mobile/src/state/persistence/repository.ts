@@ -13,7 +13,7 @@ import {
     type RecordSet,
 } from '@rosinbook/shared/storage';
 import type { KeyValueStorage } from '../../services/storage/keyValueStorage';
-import { writeAllOrNothing } from './transaction';
+import { settleTransaction, writeAllOrNothing } from './transaction';
 
 export interface Unreadable extends RecordAddress {
     problem: ReadProblem;
@@ -29,6 +29,8 @@ export class Repository {
     private readonly problems = new Map<string, Unreadable>();
     /** What each key is known to hold, so that a record just read is not written back. */
     private readonly stored = new Map<string, unknown>();
+    /** Stays true when `saveAll` rejects, since its rollback may have failed too. */
+    private mayHaveOpenTransaction = false;
 
     constructor(private readonly storage: KeyValueStorage) {}
 
@@ -59,6 +61,11 @@ export class Repository {
     }
 
     async save(change: Change): Promise<void> {
+        if (this.mayHaveOpenTransaction) {
+            // A rollback left to the next launch would overwrite `change`.
+            await settleTransaction(this.storage);
+            this.mayHaveOpenTransaction = false;
+        }
         const { id, record } = change;
         if (record && this.stored.get(recordKey(change.kind, id)) === record && !this.lacksSummary(change)) return;
         if (change.kind !== 'game') return this.put(change);
@@ -74,7 +81,9 @@ export class Repository {
         const staleSummaries = (records.game ?? []).map(({ id }): [string, null] => [recordKey('summary', id), null]);
         const entries = new Map<string, string | null>([...staleSummaries, ...storedEntries(records)]);
         for (const key of entries.keys()) if (this.problems.has(key)) await this.setAside(key);
+        this.mayHaveOpenTransaction = true;
         await writeAllOrNothing(this.storage, entries);
+        this.mayHaveOpenTransaction = false;
     }
 
     private lacksSummary(change: Change): boolean {

@@ -5,19 +5,37 @@ import type { KeyValueStorage } from '../../services/storage/keyValueStorage';
 const OPEN_KEY = 'transaction';
 const OLD_VALUE_PREFIX = 'before-transaction:';
 
-/** Undoes an open transaction, clears what a finished one left, and says whether it undid anything. Safe to interrupt. */
+async function rollBackTransaction(storage: KeyValueStorage, copyKeys: string[]): Promise<void> {
+    const addedKeys = z.array(z.string()).parse(JSON.parse((await storage.get(OPEN_KEY)) ?? '[]'));
+    for (const key of addedKeys) await storage.remove(key);
+
+    const copies = await Promise.all(
+        copyKeys.map(async (copyKey) => {
+            const key = copyKey.slice(OLD_VALUE_PREFIX.length);
+            const oldText = await storage.get(copyKey);
+            const currentText = await storage.get(key);
+            return { copyKey, key, oldText, lengthIncrease: (oldText?.length ?? 0) - (currentText?.length ?? 0) };
+        })
+    );
+    // The storage may be full. Each removed copy frees space, so the value that needs the most is written last.
+    copies.sort((first, second) => first.lengthIncrease - second.lengthIncrease);
+    for (const { copyKey, key, oldText } of copies) {
+        if (oldText !== null) await storage.set(key, oldText);
+        await storage.remove(copyKey);
+    }
+    await storage.remove(OPEN_KEY);
+}
+
+/** Rolls back an open transaction, or removes the copies of a committed one. Resolves to true after a rollback. Safe to interrupt. */
 export async function settleTransaction(storage: KeyValueStorage): Promise<boolean> {
     const keys = await storage.keys();
-    const isOpen = keys.includes(OPEN_KEY);
-    const added = isOpen ? z.array(z.string()).parse(JSON.parse((await storage.get(OPEN_KEY)) ?? '[]')) : [];
-    for (const key of added) await storage.remove(key);
-    for (const copy of keys.filter((key) => key.startsWith(OLD_VALUE_PREFIX))) {
-        const oldText = isOpen ? await storage.get(copy) : null;
-        if (oldText !== null) await storage.set(copy.slice(OLD_VALUE_PREFIX.length), oldText);
-        await storage.remove(copy);
+    const copyKeys = keys.filter((key) => key.startsWith(OLD_VALUE_PREFIX));
+    if (keys.includes(OPEN_KEY)) {
+        await rollBackTransaction(storage, copyKeys);
+        return true;
     }
-    if (isOpen) await storage.remove(OPEN_KEY);
-    return isOpen;
+    for (const copyKey of copyKeys) await storage.remove(copyKey);
+    return false;
 }
 
 /** Sets every key (or removes it, for `null`) or none. `multiSet` promises that on Android alone. */
@@ -33,7 +51,10 @@ export async function writeAllOrNothing(storage: KeyValueStorage, entries: Map<s
             await (text === null ? storage.remove(key) : storage.set(key, text));
         }
         await storage.remove(OPEN_KEY);
-    } finally {
+    } catch (error) {
         await settleTransaction(storage);
+        throw error;
     }
+    // The transaction is committed. If this cleanup fails, the next launch repeats it.
+    await settleTransaction(storage).catch(() => undefined);
 }
