@@ -46,12 +46,16 @@ function computeDailyWorkloads(fold: Fold, side: Side, day: Day, startIndex: num
     });
 }
 
+/** The resumptions after the game's date. An edit can move that date past a resumption, and no pitch counts before it. */
+export const getResumptions = (game: Game): Fold['resumptions'] =>
+    foldGame(game).resumptions.filter(({ day }) => day > dayOf(game.date));
+
 /** A game that was suspended and resumed counts each pitch on the day it was thrown. */
 export function workloadsOf(game: Game, side: Side = 'us'): Workload[] {
     const fold = foldGame(game);
-    const { steps, resumptions } = fold;
+    const { steps } = fold;
     const days = [{ day: dayOf(game.date), startIndex: 0 }];
-    for (const { seq, day } of resumptions) {
+    for (const { seq, day } of getResumptions(game)) {
         if (day !== days.at(-1)?.day) days.push({ day, startIndex: steps.findLastIndex(({ id }) => id < seq) + 1 });
     }
     return days.flatMap(({ day, startIndex }, index) =>

@@ -4,6 +4,7 @@ import {
     correctPitchTotal,
     createGame,
     DEFAULT_GAME_RULES,
+    editGame,
     pressKey,
     recordEvent,
     resumeGameOn,
@@ -189,5 +190,11 @@ describe('from a scored game', () => {
     test('a resumed game counts each pitch on its own day', () => {
         const resumed = [SUSPEND_GAME, resumeGameOn(THU)].reduce(recordEvent, score('ball single '.repeat(15)));
         expect(arm(THU, workloadsOf(score('ball single', resumed)))).toMatchObject({ pitches: 2, restDays: 0, bar: undefined });
+    });
+
+    test('a resumed game that is moved to a later date counts its pitches on that date', () => {
+        const resumedGame = [SUSPEND_GAME, resumeGameOn(THU)].reduce(recordEvent, score('ball single'));
+        const movedGame = editGame(resumedGame, { date: `${SAT}T10:00` });
+        expect(arm(SAT, workloadsOf(score('ball single', movedGame))).pitches).toBe(4);
     });
 });
