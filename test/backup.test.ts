@@ -96,6 +96,13 @@ describe('a restore', () => {
         expect(state.players.records.ortiz.name).toBe(expectedName);
     });
 
+    test('replaces an unreadable team without shouldOverwrite', async () => {
+        const services = testServices();
+        services.storage.values.set(`team:${FOXES.id}`, '{"v":1,"da');
+        const state = await restoreOnDevice(services);
+        expect(state.teams.records[FOXES.id].name).toBe(FOXES.name);
+    });
+
     test('keeps a player who is not in the backup', async () => {
         const newPlayer = { ...ORTIZ, id: 'park', name: 'Lee Park', number: 99 };
         const state = await restoreOnDevice(testServices({ player: [newPlayer] }), true);

@@ -47,8 +47,15 @@ export const saveBackup =
 
 export const createRestorePlan =
     (backup: Backup): AppThunk<Promise<RestorePlan>> =>
-    async (dispatch) =>
-        planRestore(backup.records, await dispatch(collectRecords()));
+    async (dispatch, _getState, { repository }) => {
+        const deviceRecords = await dispatch(collectRecords());
+        // The store holds a placeholder for an unreadable team, which must not count as a conflict with the backup's record.
+        const placeholderIds = repository.unreadable.filter(({ kind }) => kind === 'team').map(({ id }) => id);
+        return planRestore(backup.records, {
+            ...deviceRecords,
+            team: deviceRecords.team.filter(({ id }) => !placeholderIds.includes(id)),
+        });
+    };
 
 /** Writes `plan.missing`, and `plan.conflicting` if `shouldOverwrite` is true. If the promise rejects, nothing has changed. */
 export const restoreBackup =
