@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { FOXES } from '../dev/demo/foxes';
 import { renderApp } from './support/renderApp';
 import { testServices } from './support/testServices';
 
@@ -40,4 +41,16 @@ test('with photos denied, the initials stay and the form points to the settings'
     press('Add photo');
     expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
     expect(screen.getByText('MO', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('deleting a team dismisses the Undo of its deleted player', async () => {
+    await renderApp('/player/ortiz/edit');
+    press('Delete player');
+    expect(await screen.findByText('Undo')).toBeOnTheScreen();
+
+    fireEvent.press(await screen.findByRole('button', { name: `Switch team: ${FOXES.name}` }));
+    fireEvent.press(await screen.findByRole('button', { name: `Delete ${FOXES.name}` }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Delete team' }));
+    await screen.findByRole('button', { name: 'Create team' });
+    expect(screen.queryByText('Undo')).toBeNull();
 });

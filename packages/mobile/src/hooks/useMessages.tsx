@@ -39,8 +39,13 @@ export function MessagesProvider({ children }: PropsWithChildren): ReactElement 
 
     const senders = useMemo<Senders>(
         () => ({
-            ask: (asked) =>
-                new Promise<boolean>((answer) => setQuestion({ ...asked, answer })).finally(() => setQuestion(undefined)),
+            ask: async (asked) => {
+                const isConfirmed = await new Promise<boolean>((answer) => setQuestion({ ...asked, answer }));
+                setQuestion(undefined);
+                // An earlier Undo must not outlive the confirmed action: it could restore a record of a deleted team.
+                if (isConfirmed) setSnack(undefined);
+                return isConfirmed;
+            },
             showSnack: (next) =>
                 setSnack((last) => ({ ...next, serial: (last?.serial ?? 0) + 1, dismiss: () => setSnack(undefined) })),
         }),
