@@ -50,13 +50,13 @@ const people: Options = ({ now }, pick) => {
 };
 
 const catchingUp: Options = (s, pick) => {
-    const spot = pick(s.now[s.now.batting].order)!.id;
+    const spot = pick(s.now[s.now.batting].order)?.id;
     return [
         engine.pressKey(s.game, 'run').event,
         engine.pressKey(s.game, 'endHalf').event,
         engine.catchUp(s.now, { outs: pick([0, 1, 2, 3]), balls: pick([0, 3]) }),
         engine.catchUp(s.now, engine.withRunnerOn(s.now, engine.standingOf(s.now), pick([1, 2, 3])!, spot)),
-        engine.catchUp(s.now, engine.withBatterUp(engine.standingOf(s.now), spot)),
+        spot ? engine.catchUp(s.now, engine.withBatterUp(engine.standingOf(s.now), spot)) : undefined,
         engine.setOrder(s.now, 'them', s.now.them.players.slice(pick([0, 3, 8]))),
     ];
 };
@@ -96,10 +96,15 @@ const setups = fc.record({
 });
 
 /** Plays seeded random games, and calls `check` after every entry with the game as it was before. */
-export function forRandomGames(kinds: Options[], numRuns: number, check: (s: Scorer, earlier: engine.Game) => void) {
+export function forRandomGames(
+    kinds: Options[],
+    numRuns: number,
+    check: (s: Scorer, earlier: engine.Game) => void,
+    setupOverrides = {}
+) {
     const dice = fc.array(fc.array(fc.noBias(fc.nat(9999)), { minLength: 9, maxLength: 9 }), { maxLength: 150, size: 'max' });
     const property = fc.property(setups, dice, (setup, turns) => {
-        const s = new Scorer(setup);
+        const s = new Scorer({ ...setup, ...setupOverrides });
         for (const rolls of turns) {
             let rolled = 0;
             const pick = <Item>(items: readonly Item[]) => items[rolls[rolled++]! % items.length];
