@@ -5,13 +5,13 @@ import {
     currentPitcher,
     fieldingSide,
     foldGame,
+    getBenchPlayers,
     type Game,
     type JournalEvent,
     lastPlayPanel,
     newOpponent,
     nextSteps,
     pitchCountOf,
-    positionIn,
     presentPlayers,
     pressKey,
     recordEvent,
@@ -94,7 +94,7 @@ function relief(now: Situation, random: Random): JournalEvent | undefined {
 /** In a continuous order, the bench takes turns in the outfield. */
 function rotation(now: Situation): JournalEvent | undefined {
     const { us } = now;
-    const bench = presentPlayers(us).filter(({ id }) => !positionIn(us.field, id));
+    const bench = getBenchPlayers(us);
     if (now.batting === 'us' || now.begun || now.inning === 1 || !us.everyoneBats || bench.length === 0) return undefined;
     const [RF = us.field.RF, LF = us.field.LF, CF = us.field.CF] = bench.map(({ id }) => id);
     return changeDefense(now, 'us', { field: { ...us.field, RF, LF, CF } });

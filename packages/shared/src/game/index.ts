@@ -25,6 +25,7 @@ export { type BattingLine, type PitchingLine, sumBatting, sumPitching } from './
 export { type LineCell, type LineScore, lineScore, type SideLine } from './reports/lineScore';
 export * from './reports/playingTime';
 export * from './reports/playLog';
+export * from './reports/presentRoster';
 export * from './reports/summary';
 export * from './reports/workload';
 export * from './scoring/catchUp';

@@ -1,6 +1,6 @@
-import { foldGame, inningsInField, presentPlayers, type Game, type Step } from '../game';
+import { foldGame, inningsInField, getPresentRoster, type Game, type Step } from '../game';
 import type { Slots } from '../lineup';
-import { createPlayer, type Player } from '../roster';
+import type { Player } from '../roster';
 import { filterInning, getAssignments, isSameDefense, resizeInnings, type Rotation } from './rotation';
 
 const isDefensivePlay = ({ played, before }: Step): boolean => played && before.batting === 'them';
@@ -44,12 +44,7 @@ export function getPendingRelieverId(game: Game): string | undefined {
 function getGamePlayers(game: Game, roster: readonly Player[]): Player[] {
     const { us } = foldGame(game).now;
     const orderedIds = [...us.order.map(({ playerId }) => playerId), ...us.players.map(({ id }) => id)];
-    return presentPlayers(us)
-        .map(
-            ({ id, name = '', number = 0 }) =>
-                roster.find((player) => player.id === id) ?? createPlayer({ id, teamId: game.teamId, name, number })
-        )
-        .sort((first, second) => orderedIds.indexOf(first.id) - orderedIds.indexOf(second.id));
+    return getPresentRoster(game, roster).sort((first, second) => orderedIds.indexOf(first.id) - orderedIds.indexOf(second.id));
 }
 
 /** The innings as they were really played, followed by the plan for the remaining ones. */

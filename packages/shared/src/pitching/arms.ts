@@ -1,6 +1,6 @@
-import { addDays } from 'date-fns/addDays';
 import type { Workload } from '../game';
-import { toDay, toLocalDate, type Day } from '../time';
+import { daysAfter } from '../schedule';
+import type { Day } from '../time';
 import { restDaysFor, type PitchLimits } from './pitchLimits';
 
 export const PITCHES_THAT_BAR_CATCHING = 41;
@@ -24,7 +24,6 @@ export interface Arm {
     mayCatch: boolean;
 }
 
-const daysAfter = (day: Day, days: number): Day => toDay(addDays(toLocalDate(day), days));
 const sum = (figures: number[]): number => figures.reduce((total, figure) => total + figure, 0);
 
 /** Those that can still matter on `day`. */

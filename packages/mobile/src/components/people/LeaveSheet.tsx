@@ -1,4 +1,5 @@
-import { leaveGame, positionIn, presentPlayers, spotOf } from '@rosinbook/shared/game';
+import { leaveGame, presentPlayers, spotOf } from '@rosinbook/shared/game';
+import { positionOf } from '@rosinbook/shared/lineup';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Sheet } from '../common';
@@ -19,7 +20,7 @@ export function WhoLeavesSheet({ game, now, open, finish, onClose }: ViewProps):
                         key={id}
                         game={game}
                         playerId={id}
-                        detail={positionIn(now.us.field, id) ?? t('baseball.bench')}
+                        detail={positionOf(now.us.field, id) ?? t('baseball.bench')}
                         onPress={() => pick(id)}
                     />
                 ))}

@@ -1,4 +1,5 @@
-import { playerOf, positionIn, setOrder, type Spot } from '@rosinbook/shared/game';
+import { playerOf, setOrder, type Spot } from '@rosinbook/shared/game';
+import { positionOf } from '@rosinbook/shared/lineup';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, IconButton, Sheet } from '../common';
@@ -17,7 +18,7 @@ export function OrderSheet({ game, now, nameOf, open, finish, onClose }: ViewPro
     const [draft, setDraft] = useState<Spot[]>();
 
     const detailOf = ({ playerId, vacated }: Spot, index: number): string =>
-        dotted(t('plays.names.batter', { slot: index + 1 }), vacated ? t('people.order.left') : positionIn(now.us.field, playerId));
+        dotted(t('plays.names.batter', { slot: index + 1 }), vacated ? t('people.order.left') : positionOf(now.us.field, playerId));
     const arrows = (order: Spot[], spot: Spot, index: number): ReactElement => (
         <>
             <IconButton

@@ -1,5 +1,5 @@
-import { changePitcher, newOpponent, positionIn, presentPlayers, type GamePlayer, type Side } from '@rosinbook/shared/game';
-import { rankCandidates } from '@rosinbook/shared/lineup';
+import { changePitcher, newOpponent, presentPlayers, type GamePlayer, type Side } from '@rosinbook/shared/game';
+import { positionOf, rankCandidates } from '@rosinbook/shared/lineup';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { playingDay } from '../../state/games/playingDay';
@@ -31,7 +31,7 @@ function OurRelievers({ game, now, open, finish }: ViewProps): ReactElement {
     const detailOf = ({ id }: GamePlayer): string => {
         const arm = arms[id];
         return dotted(
-            positionIn(now.us.field, id) ?? t('baseball.bench'),
+            positionOf(now.us.field, id) ?? t('baseball.bench'),
             arm && arm.pitches > 0 && pitchesText(arm.pitches, arm.atLeast, t)
         );
     };

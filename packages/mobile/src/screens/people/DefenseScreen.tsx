@@ -1,6 +1,6 @@
-import { changeDefense, foldGame, presentPlayers, type Game } from '@rosinbook/shared/game';
+import { changeDefense, foldGame, getPresentRoster, type Game } from '@rosinbook/shared/game';
 import { moveInSlots, type Place } from '@rosinbook/shared/lineup';
-import { createPlayer, shortNames } from '@rosinbook/shared/roster';
+import { shortNames } from '@rosinbook/shared/roster';
 import { space } from '@rosinbook/shared/theme';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +17,7 @@ import { recordInGame } from '../../state/games/thunks';
 import { useGameTeam } from '../../state/games/useGameTeam';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { useRestMarks } from '../../state/pitching/useRestMarks';
+import { selectAllPlayers } from '../../state/players/selectors';
 import { GameRoute } from '../games/GameRoute';
 
 /** Any number of moves are recorded as one change, so the batting order never sees the steps between. */
@@ -24,7 +25,7 @@ function GameDefense({ game }: { game: Game }): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const { name: teamName, uniform } = useGameTeam(game);
-    const rostered = useAppSelector((state) => state.players.records);
+    const roster = useAppSelector((state) => selectAllPlayers(state, game.teamId));
     const marks = useRestMarks(game.teamId, playingDay(game));
     const { us } = foldGame(game).now;
     const [slots, setSlots] = useState(us.field);
@@ -34,12 +35,10 @@ function GameDefense({ game }: { game: Game }): ReactElement {
     const leave = useDiscardGuard(hasChanges);
 
     const defense = useMemo((): Defense => {
-        const players = presentPlayers(us).map(
-            ({ id, name = '', number = 0 }) => rostered[id] ?? createPlayer({ id, teamId: game.teamId, name, number })
-        );
+        const players = getPresentRoster(game, roster);
         const dh = game.setup.us.field.DH ? 'optional' : undefined;
         return { slots, formation, players, names: shortNames(players), uniform, dh, restNotes: marks.pitching };
-    }, [us, rostered, game, slots, formation, uniform, marks]);
+    }, [roster, game, slots, formation, uniform, marks]);
     const move = useCallback((playerId: string, to: Place) => setSlots((before) => moveInSlots(before, playerId, to)), [setSlots]);
 
     const save = (): void => {

@@ -1,9 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { compareCodeUnits } from '@rosinbook/shared/sorting';
 import type { Team } from '@rosinbook/shared/team';
 import type { RootState } from '../rootReducer';
 
 export const selectTeams = createSelector([(state: RootState) => state.teams.records], (records) =>
-    Object.values(records).sort((one, other) => one.createdAt.localeCompare(other.createdAt))
+    Object.values(records).sort((first, second) => compareCodeUnits(first.createdAt, second.createdAt))
 );
 
 export const selectHasTeam = (state: RootState): boolean => selectTeams(state).length > 0;

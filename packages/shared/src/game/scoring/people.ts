@@ -1,5 +1,5 @@
-import type { Formation } from '../../lineup';
-import { FIELD_POSITIONS, type Position, POSITIONS } from '../../roster';
+import { type Formation, positionOf } from '../../lineup';
+import { FIELD_POSITIONS, POSITIONS } from '../../roster';
 import { currentBatter, newSpotId, spotById, spotOf } from '../fold/battingOrder';
 import { runnerOn, type SideState, type Situation, type Spot } from '../fold/situation';
 import { type GameEvent, MAX_PITCH_TOTAL, type SubEvent } from '../model/events';
@@ -7,9 +7,6 @@ import { type Defense, type GamePlayer, MAX_SIDE_PLAYERS, type Side } from '../m
 
 export const playerOf = (now: Situation, playerId: string): GamePlayer | undefined =>
     now.us.players.find(({ id }) => id === playerId) ?? now.them.players.find(({ id }) => id === playerId);
-
-export const positionIn = (field: Defense, playerId: string): Position | undefined =>
-    POSITIONS.find((position) => field[position] === playerId);
 
 /** Everyone who is at the game now. */
 export const presentPlayers = (side: SideState): GamePlayer[] => side.players.filter(({ id }) => !side.gone.includes(id));
@@ -19,7 +16,7 @@ export const substitutesOf = (side: SideState): GamePlayer[] => presentPlayers(s
 
 /** The present players who have no position. */
 export const getBenchPlayers = (side: SideState): GamePlayer[] =>
-    presentPlayers(side).filter(({ id }) => !positionIn(side.field, id));
+    presentPlayers(side).filter(({ id }) => !positionOf(side.field, id));
 
 /** Only the name and number, and only of those whom the game does not know just so. */
 function news(side: SideState, players: readonly GamePlayer[]): GamePlayer[] | undefined {
@@ -35,7 +32,7 @@ function news(side: SideState, players: readonly GamePlayer[]): GamePlayer[] | u
 export function substitute(now: Situation, side: Side, spot: Spot, player: GamePlayer): SubEvent {
     const team = now[side];
     const own = spotOf(team, player.id);
-    const position = own || positionIn(team.field, player.id) ? undefined : positionIn(team.field, spot.playerId);
+    const position = own || positionOf(team.field, player.id) ? undefined : positionOf(team.field, spot.playerId);
     return {
         type: 'SUB',
         side,
@@ -68,7 +65,7 @@ export function pinchRun(now: Situation, base: number, player: GamePlayer): Game
 /** A fielder who comes in bats for the one whose position he takes, or else for another who went out, or else last. */
 function spotsForFielders(team: SideState, field: Defense): NonNullable<SubEvent['spots']> {
     const wentOut = ({ playerId, vacated }: Spot): boolean =>
-        !positionIn(field, playerId) && (vacated !== undefined || positionIn(team.field, playerId) !== undefined);
+        !positionOf(field, playerId) && (vacated !== undefined || positionOf(team.field, playerId) !== undefined);
     const free = new Set(team.everyoneBats ? [] : team.order.filter(wentOut));
     const dhBatsForPitcher = !team.everyoneBats && field.DH !== undefined && team.order.length < POSITIONS.length;
     const incoming = POSITIONS.flatMap((position) => {
@@ -110,7 +107,7 @@ export function changeDefense(now: Situation, side: Side, change: DefenseChange)
 /** A reliever from the field trades positions with the pitcher; one from the bench sends him there. */
 export function changePitcher(now: Situation, side: Side, player: GamePlayer): SubEvent {
     const team = now[side];
-    const from = positionIn(team.field, player.id);
+    const from = positionOf(team.field, player.id);
     const relieved = from === 'DH' && !spotOf(team, team.field.P) ? undefined : team.field.P;
     return changeDefense(now, side, {
         field: { ...team.field, ...(from && { [from]: relieved }), P: player.id },

@@ -1,6 +1,7 @@
 import styled from '@emotion/styled';
 import { FIELD_VIEWS, FIELDER_MARK, FORMATION_POINTS } from '@rosinbook/shared/field';
-import { dueUp, playerNames, positionIn, type Side } from '@rosinbook/shared/game';
+import { dueUp, playerNames, type Side } from '@rosinbook/shared/game';
+import { positionOf } from '@rosinbook/shared/lineup';
 import { brand, radius, space } from '@rosinbook/shared/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +26,7 @@ export function Defense({ game: { now, teams, inPlay }, side }: { game: GameView
             <Ballpark view={FIELD_VIEWS.whole} headroom={340} label={t('spectator.defense')}>
                 {players.map((player) => {
                     const { id } = player;
-                    const position = positionIn(field, id);
+                    const position = positionOf(field, id);
                     return (
                         position && (
                             <FieldMark

@@ -1,5 +1,6 @@
 import styled from '@emotion/styled';
-import { batterToday, playerNames, playerOf, positionIn, type Side } from '@rosinbook/shared/game';
+import { batterToday, playerNames, playerOf, type Side } from '@rosinbook/shared/game';
+import { positionOf } from '@rosinbook/shared/lineup';
 import { brand, radius, space } from '@rosinbook/shared/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +21,7 @@ interface Props {
 export function PlayerRow({ game, side, playerId, slot, turn }: Props): ReactElement {
     const { t } = useTranslation();
     const { now, teams } = game;
-    const position = positionIn(now[side].field, playerId);
+    const position = positionOf(now[side].field, playerId);
     const { hits, atBats, results } = batterToday(game, playerId);
     const facts = [position && t(`baseball.position.${position}`), results.length > 0 && t('spectator.hitsFor', { hits, atBats })];
     return (
