@@ -81,7 +81,7 @@ export function prepareDevDatabase(): Promise<string> {
     return configuredUrl ? prepareConfiguredDatabase(configuredUrl) : prepareLocalDatabase(process.env.PGPORT || '5432');
 }
 
-export interface ScratchDatabase {
+interface ScratchDatabase {
     url: string;
     drop: () => Promise<void>;
 }

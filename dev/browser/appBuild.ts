@@ -7,7 +7,7 @@ import { spawnExpo } from '../expo';
 const PROJECT = path.join(__dirname, '..');
 const OUTPUT = path.join(PROJECT, 'dist');
 
-export const APP_PORT = Number(process.env.APP_PORT ?? 4310);
+const APP_PORT = Number(process.env.APP_PORT ?? 4310);
 export const APP_URL = `http://localhost:${APP_PORT}`;
 
 /** A production build of the dev entry, for a browser. `SKIP_BUILD=1` reuses the last one. */

@@ -1,7 +1,7 @@
 import type { Socket, Timers } from '@rosinbook/shared/protocol';
 import { FakeSocket } from './fakeSocket';
 
-export interface Faults {
+interface Faults {
     /** The chance that any one message, request or answer is lost. 1 is airplane mode. */
     drop?: number;
     /** Each takes up to this long. A socket keeps its order; requests and different sockets overtake each other. */
@@ -15,7 +15,7 @@ export interface ServerEnd {
     close: (code: number) => void;
 }
 
-export interface SocketServer<Message> {
+interface SocketServer<Message> {
     onMessage: (message: Message) => void;
     onClose?: () => void;
 }

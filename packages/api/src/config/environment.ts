@@ -21,7 +21,7 @@ const environmentSchema = z.object({
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
-export type Environment = z.infer<typeof environmentSchema>;
+type Environment = z.infer<typeof environmentSchema>;
 
 /** Throws one error that names every missing or wrong setting, and none of their values. */
 export function readEnvironment(variables: NodeJS.ProcessEnv): Environment {

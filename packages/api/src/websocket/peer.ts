@@ -21,7 +21,7 @@ export const frameOf = (message: MessageToCoach | MessageToSpectator | Pong): Bu
 const PONG = frameOf({ type: 'pong' });
 const AS_TEXT = { binary: false };
 
-export interface ListenOptions<Message> {
+interface ListenOptions<Message> {
     schema: ZodType<Message | Ping>;
     messagesPerMinute: number;
     silenceMs: number;

@@ -13,7 +13,7 @@ import type { BroadcastService } from './broadcastService';
 /** On phones `fetch` waits for ever by default. */
 const REQUEST_TIMEOUT_MS = 15_000;
 
-export interface Network {
+interface Network {
     fetch: (url: string, init: RequestInit) => Promise<Response>;
     openSocket: (url: string, token: string) => Socket;
     timers: Timers;

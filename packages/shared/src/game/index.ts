@@ -5,15 +5,13 @@ export {
     currentPitcher,
     fieldingSide,
     type Half,
-    isBeforeFirstPitch,
-    isBetweenHalves,
     type Runner,
     runnerOn,
     type SideState,
     type Situation,
     type Spot,
 } from './fold/situation';
-export { type Misfit, playedHalves, type Run, type Step } from './fold/step';
+export { playedHalves, type Step } from './fold/step';
 export * from './game';
 export * from './model/events';
 export * from './model/journal';
@@ -22,7 +20,7 @@ export * from './model/setup';
 export * from './reports/boxScore';
 export { earnedByRule } from './reports/earnedRuns';
 export { type BattingLine, type PitchingLine, sumBatting, sumPitching } from './reports/lines';
-export { type LineCell, type LineScore, lineScore, type SideLine } from './reports/lineScore';
+export { type LineCell, type LineScore, lineScore } from './reports/lineScore';
 export * from './reports/playingTime';
 export * from './reports/playLog';
 export * from './reports/presentRoster';

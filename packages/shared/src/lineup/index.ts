@@ -4,16 +4,7 @@ export { isSpotLocked, moveBatter, stepBatter, toggleSpotLock } from './battingO
 export { isOutOfPosition, rankCandidates, type Candidate } from './candidates';
 export * from './edits';
 export * from './formations';
-export {
-    battersInOrder,
-    createLineup,
-    openPositions,
-    ORDER_MODES,
-    presentPlayers,
-    substitutes,
-    type Batter,
-    type OrderMode,
-} from './lineup';
+export { battersInOrder, createLineup, openPositions, ORDER_MODES, presentPlayers, substitutes, type Batter } from './lineup';
 export * from './lineupAsText';
 export * from './lineupSchema';
 export * from './planSchema';

@@ -20,7 +20,7 @@ export interface Watched {
     crowd: Crowd;
 }
 
-export interface FollowOptions {
+interface FollowOptions {
     broadcastId: string;
     dial: () => Socket;
     timers: Timers;

@@ -6,7 +6,7 @@ import type { Cancel, Socket, Timers } from './socket';
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 5000;
 
-export interface LinkOptions<Incoming> {
+interface LinkOptions<Incoming> {
     dial: () => Socket;
     timers: Timers;
     heartbeatMs: number;
@@ -16,7 +16,7 @@ export interface LinkOptions<Incoming> {
     onDown: (refusal?: Refusal) => void;
 }
 
-export interface Link<Outgoing> {
+interface Link<Outgoing> {
     /** False when there is no open socket; nothing is kept for later. */
     send: (message: Outgoing) => boolean;
     /** Checks the socket, or dials, at once: for a return to the foreground or to a network. */

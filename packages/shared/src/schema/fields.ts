@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 export const MAX_NAME_LENGTH = 60;
-export const MAX_NOTE_LENGTH = 1000;
+const MAX_NOTE_LENGTH = 1000;
 
 // Messages are translation keys, so that a form shows them in the coach's language.
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,39}$/);

@@ -9,7 +9,7 @@ export interface Leader {
     playerIds: string[];
 }
 
-export interface Leaders {
+interface Leaders {
     batting: Leader[];
     pitching: Leader[];
     /** What a player needs in order to lead in a rate. */

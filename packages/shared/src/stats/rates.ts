@@ -8,7 +8,7 @@ export type Rate = number | undefined;
 
 export const ratio = (top: number, bottom: number): Rate => (bottom === 0 ? undefined : top / bottom);
 
-export const totalBases = ({ h, double, triple, hr }: BattingLine): number => h + double + 2 * triple + 3 * hr;
+const totalBases = ({ h, double, triple, hr }: BattingLine): number => h + double + 2 * triple + 3 * hr;
 const timesOnBase = ({ h, bb, hbp }: BattingLine): number => h + bb + hbp;
 const chancesOnBase = ({ ab, bb, hbp, sf }: BattingLine): number => ab + bb + hbp + sf;
 

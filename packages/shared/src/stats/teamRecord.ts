@@ -3,7 +3,7 @@ import { ratio, type Rate } from './rates';
 
 export const FORM_LENGTH = 5;
 
-export interface TeamRecord {
+interface TeamRecord {
     wins: number;
     losses: number;
     ties: number;

@@ -1,6 +1,6 @@
 import { playerGames, SIDES, sumBatting, type BattingLine, type GameSummary, type Score } from '../game';
 
-export interface InningRuns extends Score {
+interface InningRuns extends Score {
     inning: number | 'extra';
 }
 

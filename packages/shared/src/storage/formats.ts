@@ -30,9 +30,9 @@ const FORMATS: { [Kind in RecordKind]: Format<Records[Kind]> } = {
 
 const envelopeSchema = z.object({ v: z.int(), data: z.unknown() });
 
-export type Envelope = z.infer<typeof envelopeSchema>;
+type Envelope = z.infer<typeof envelopeSchema>;
 export type ReadProblem = 'damaged' | 'newer';
-export type ReadResult<Value> = { record: Value; problem?: undefined } | { record?: undefined; problem: ReadProblem };
+type ReadResult<Value> = { record: Value; problem?: undefined } | { record?: undefined; problem: ReadProblem };
 
 export function wrapRecord<Kind extends RecordKind>(kind: Kind, record: Records[Kind]): Envelope {
     const { version, encode } = FORMATS[kind];

@@ -4,7 +4,7 @@ import { splineThrough, traceSpline } from './curves';
 import { advance, distance, headingOf } from './plane';
 import { fieldPointsOf, type Stroke } from './strokes';
 
-export interface StrokeShape extends FieldShape {
+interface StrokeShape extends FieldShape {
     strokeDasharray?: readonly number[];
 }
 

@@ -18,7 +18,7 @@ export interface LetteringArea {
     sizes: readonly [number, ...number[]];
 }
 
-export interface Lettering {
+interface Lettering {
     lines: string[];
     size: number;
 }

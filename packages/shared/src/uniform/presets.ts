@@ -69,7 +69,7 @@ const NATIONAL = {
     outback: ['solid', gold, green, green],
 } as const satisfies Record<string, Design>;
 
-export interface PresetUniform extends Uniform {
+interface PresetUniform extends Uniform {
     preset: keyof typeof LEAGUE | keyof typeof NATIONAL;
 }
 

@@ -8,7 +8,7 @@ export const CONTENT_MAX_WIDTH = 1120;
 export const NARROW_MAX_WIDTH = 600;
 
 /** Lets a keyboard reach, and so scroll, an area that holds no controls. */
-export const KEYBOARD_SCROLLABLE = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
+const KEYBOARD_SCROLLABLE = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
 
 interface Props extends PropsWithChildren {
     /** One centred column on a tablet, for content too short to fill two. */

@@ -13,7 +13,7 @@ import { sendDeletions } from './thunks';
 
 const DELETION_RETRY_MS = 15_000;
 
-export interface LiveSharing {
+interface LiveSharing {
     /** Tries every connection at once, for a return to the foreground. */
     wake: () => void;
     stop: () => void;

@@ -3,7 +3,7 @@ import type { RootState } from '../rootReducer';
 
 export type SharingPhase = 'off' | 'connecting' | 'live' | 'waiting' | 'signIn' | 'blocked' | 'stopped' | 'ended';
 
-export interface Sharing {
+interface Sharing {
     phase: SharingPhase;
     /** Viewers while live; entries not yet acknowledged while waiting. */
     count?: number;

@@ -3,7 +3,7 @@ import type { Situation } from '../fold/situation';
 import type { SetEvent, SpotId } from '../model/events';
 
 /** How things really stand. Runners and batter are named by their spots in the order. */
-export type Standing = Required<Pick<SetEvent, 'balls' | 'strikes' | 'outs' | 'runners'>> & Pick<SetEvent, 'batter'>;
+type Standing = Required<Pick<SetEvent, 'balls' | 'strikes' | 'outs' | 'runners'>> & Pick<SetEvent, 'batter'>;
 
 export function standingOf(now: Situation): Standing {
     const { balls, strikes, outs } = now;

@@ -11,7 +11,7 @@ import type { NameOf } from './playerNames';
 /** `onBase` is a walk or a runner's advance; `note` is anything that is not a play. */
 export type PlayTone = 'hit' | 'out' | 'error' | 'onBase' | 'note';
 
-export interface StepWords {
+interface StepWords {
     /** A few characters, such as "2B". */
     badge: string;
     tone: PlayTone;
