@@ -35,6 +35,8 @@ const phone = (platform) => ({
 module.exports = {
     // The first screen test of a cold run also compiles the app.
     testTimeout: 480_000,
+    // The default leaves one core idle, which is half of a two-core machine.
+    maxWorkers: '100%',
     projects: [
         {
             displayName: 'node',
