@@ -56,7 +56,10 @@ function createSheetScene(
         async open(page, t) {
             await openLiveScreen(page, createGame(), taps);
             for (const rowName of getRowNames(t)) await sheetRow(page, rowName).tap();
-            await expect(page.getByRole('dialog').getByRole('heading').first()).toBeInViewport();
+            const heading = page.getByRole('dialog').getByRole('heading').first();
+            // On a short phone, tapping the last row scrolls the heading out of the viewport.
+            await heading.scrollIntoViewIfNeeded();
+            await expect(heading).toBeInViewport();
         },
     };
 }
