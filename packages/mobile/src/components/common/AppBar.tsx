@@ -1,13 +1,16 @@
 import { brand, space, TOUCH_TARGET } from '@rosinbook/shared/theme';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '../../hooks/goBack';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton, type IconButtonProps } from './IconButton';
 import { Touchable } from './Touchable';
+
+/** A narrower window uses a smaller title, so that it is not truncated beside the actions. */
+const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 
 interface Props extends PropsWithChildren {
     title?: string;
@@ -26,11 +29,12 @@ interface Props extends PropsWithChildren {
 export function AppBar({ title, subtitle, center, back, dense, titleAction, actions, children }: Props): ReactElement {
     const { t } = useTranslation();
     const { top } = useSafeAreaInsets();
+    const hasLargeTitle = useWindowDimensions().width >= MIN_WIDTH_FOR_LARGE_TITLE;
     const titles = title !== undefined && (
         <>
             <View style={styles.titleRow}>
                 <AppText
-                    variant="title"
+                    variant={hasLargeTitle ? 'title' : 'heading'}
                     color="onNavy"
                     numberOfLines={1}
                     role={titleAction ? undefined : 'heading'}

@@ -46,7 +46,7 @@ const useStyles = makeStyles((palette) => ({
         backgroundColor: palette.surface,
         overflow: 'hidden',
     },
-    segment: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.sm },
+    segment: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.xs },
     divided: { borderLeftWidth: 1, borderLeftColor: palette.hairline },
     selected: { backgroundColor: palette.primary },
 }));

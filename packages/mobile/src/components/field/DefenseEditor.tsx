@@ -49,19 +49,21 @@ function SizedEditor({ defense, rail, room, ...actions }: Props & { room: Size }
     useScrollLock(editorRef, session.zones);
     const lifted = defense.players.find(({ id }) => id === liftedId);
 
+    const formationSwitch = actions.onFormationChange && (
+        <View style={layout.isSwitchBelowField ? styles.switchBelow : styles.switchAbove}>
+            <Segmented
+                label={t('lineup.formation.label')}
+                options={FORMATIONS.map((value) => ({ value, label: t(`lineup.formation.${value}`) }))}
+                value={formation}
+                onChange={actions.onFormationChange}
+            />
+        </View>
+    );
+
     return (
         <View ref={editorRef} collapsable={false} style={styles.fill}>
             <ScrollView alwaysBounceVertical={false} style={styles.scroller} contentContainerStyle={styles.content}>
-                {actions.onFormationChange && (
-                    <View style={styles.formations}>
-                        <Segmented
-                            label={t('lineup.formation.label')}
-                            options={FORMATIONS.map((value) => ({ value, label: t(`lineup.formation.${value}`) }))}
-                            value={formation}
-                            onChange={actions.onFormationChange}
-                        />
-                    </View>
-                )}
+                {!layout.isSwitchBelowField && formationSwitch}
                 <View style={styles.fieldRow}>
                     <Diamond
                         defense={defense}
@@ -73,6 +75,7 @@ function SizedEditor({ defense, rail, room, ...actions }: Props & { room: Size }
                     />
                     {rail && <View style={styles.rail}>{rail}</View>}
                 </View>
+                {layout.isSwitchBelowField && formationSwitch}
                 <FieldHint defense={defense} compact={layout.cramped} />
             </ScrollView>
             <Bench defense={defense} layout={layout} session={session} lifted={lifted} onPress={setOpenPlayer} />
@@ -106,7 +109,8 @@ const styles = StyleSheet.create({
     fill: { flex: 1 },
     scroller: { flexGrow: 0 },
     content: { paddingHorizontal: space.md, paddingTop: space.sm },
-    formations: { marginBottom: space.sm },
+    switchAbove: { marginBottom: space.sm },
+    switchBelow: { marginVertical: space.xs },
     fieldRow: { flexDirection: 'row' },
     rail: { width: RAIL_WIDTH, paddingLeft: space.xs },
 });

@@ -20,6 +20,8 @@ export interface EditorLayout {
     benchRows: number;
     /** No room for the bench's title. */
     cramped: boolean;
+    /** True when a formation switch above the field would push the catcher out of view. */
+    isSwitchBelowField: boolean;
 }
 
 /** Shares the editor's room out: the field comes first, and the bench takes what is left. */
@@ -37,5 +39,6 @@ export function editorLayout(room: Size, hasFormationSwitch: boolean, hasRail: b
         benchWidth,
         benchRows: 1 + extraRows,
         cramped: available < height,
+        isSwitchBelowField: available + HINT_HEIGHT + BENCH_TITLE < height,
     };
 }

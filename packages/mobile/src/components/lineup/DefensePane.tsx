@@ -44,8 +44,6 @@ export const DefensePane = memo(function DefensePane({ inningNumber, withActions
     const rotation = hasActivePlan(lineup) ? getLineupRotation(lineup, defense.players) : undefined;
     const laterInningProps =
         rotation && inningNumber > 1 ? getInningEditorProps(defense, rotation, inningNumber, savePlan) : undefined;
-    // On a short screen a later inning omits the switch, which keeps the catcher visible under the inning chips.
-    const hasFormationSwitch = inningNumber === 1 || !withActions;
 
     return (
         <>
@@ -56,7 +54,7 @@ export const DefensePane = memo(function DefensePane({ inningNumber, withActions
                 defense={defense}
                 rail={withActions ? <LineupActions vertical inningNumber={inningNumber} /> : undefined}
                 onMove={moveStarter}
-                onFormationChange={hasFormationSwitch ? (formation) => edit((current) => ({ ...current, formation })) : undefined}
+                onFormationChange={(formation) => edit((current) => ({ ...current, formation }))}
                 onToggleLock={(position) => edit((current) => togglePositionLock(current, position))}
                 onToggleAbsent={(playerId) => edit((current, roster) => toggleAbsent(current, roster, playerId))}
                 {...laterInningProps}

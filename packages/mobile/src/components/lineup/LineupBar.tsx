@@ -15,7 +15,7 @@ import { LineupsSheet } from './LineupsSheet';
 import { useLineupHistory } from './useLineupHistory';
 
 /** Below this, a fourth button would leave the title a few letters. */
-const WIDTH_FOR_REDO = 375;
+const WIDTH_FOR_REDO = 390;
 
 export function LineupBar({ children }: PropsWithChildren): ReactElement {
     const { t } = useTranslation();
@@ -37,7 +37,7 @@ export function LineupBar({ children }: PropsWithChildren): ReactElement {
     const menu: (SheetAction | false)[] = [
         !redoOnBar && redo,
         { icon: 'pencil-outline', label: t('common.rename'), onPress: () => setNaming('rename') },
-        { icon: 'content-duplicate', label: t('common.duplicate'), disabled: !stored, onPress: () => setNaming('duplicate') },
+        { icon: 'content-copy', label: t('common.duplicate'), disabled: !stored, onPress: () => setNaming('duplicate') },
         {
             icon: 'broom',
             label: t('lineup.actions.clear'),
