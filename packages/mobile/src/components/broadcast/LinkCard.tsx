@@ -5,19 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { Share, StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useSnackbar } from '../../hooks/useMessages';
-import { useWideLayout } from '../../hooks/useWideLayout';
 import { AppText, Badge, Button, Card } from '../common';
 import { CheerTotals } from './Cheers';
 import { useSharingStatus } from './useSharingStatus';
 
-const LARGEST_CODE = 320;
+const MAX_CODE_SIZE = 360;
+/** In landscape the card is one of two columns. */
+const CODE_WIDTH_RATIO = { portrait: 0.54, landscape: 0.33 };
 
 export function LinkCard({ gameId, link, title }: { gameId: string; link: string; title: string }): ReactElement {
     const { t } = useTranslation();
     const showSnack = useSnackbar();
     const { icon, tone, sentence } = useSharingStatus(gameId);
-    const shareOfWindow = useWideLayout() ? 0.33 : 0.54;
-    const size = Math.min(LARGEST_CODE, Math.round(useWindowDimensions().width * shareOfWindow));
+    const { width, height } = useWindowDimensions();
+    const size = Math.min(MAX_CODE_SIZE, Math.round(width * CODE_WIDTH_RATIO[height > width ? 'portrait' : 'landscape']));
 
     async function copy(): Promise<void> {
         const copied = await setStringAsync(link).catch(() => false);
@@ -56,7 +57,7 @@ export function LinkCard({ gameId, link, title }: { gameId: string; link: string
                     onPress={copy}
                     style={styles.button}
                 />
-                <Button compact icon="share-variant" label={t('broadcast.link.share')} onPress={share} style={styles.button} />
+                <Button compact icon="export-variant" label={t('broadcast.link.share')} onPress={share} style={styles.button} />
             </View>
             <CheerTotals gameId={gameId} />
         </Card>

@@ -3,9 +3,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWideLayout } from '../../hooks/useWideLayout';
 
+interface Props {
+    left: ReactNode;
+    right: ReactNode;
+    /** Uses one column on a tablet too. */
+    stacked?: boolean;
+}
+
 /** Side by side on a tablet, one above the other on a phone. */
-export function Columns({ left, right }: { left: ReactNode; right: ReactNode }): ReactElement {
-    const isWide = useWideLayout();
+export function Columns({ left, right, stacked }: Props): ReactElement {
+    const isWide = useWideLayout() && !stacked;
     const column = [styles.stack, isWide && styles.column];
     return (
         <View style={[styles.stack, isWide && styles.row]}>

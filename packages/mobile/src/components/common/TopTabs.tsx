@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './Chip';
+import { NARROW_MAX_WIDTH } from './ScrollBody';
 import { Touchable } from './Touchable';
 
 /** Tabs on the app bar. */
@@ -35,7 +36,7 @@ export function TopTabs<Value extends string>({ label, options, value, onChange 
 }
 
 const styles = StyleSheet.create({
-    tabs: { flexDirection: 'row' },
+    tabs: { flexDirection: 'row', width: '100%', maxWidth: NARROW_MAX_WIDTH, alignSelf: 'center' },
     tab: {
         flex: 1,
         minHeight: TOUCH_TARGET,

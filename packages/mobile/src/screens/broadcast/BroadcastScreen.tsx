@@ -3,7 +3,7 @@ import type { Game } from '@rosinbook/shared/game';
 import { RETENTION_DAYS, type YouTubeProblem } from '@rosinbook/shared/protocol';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { useWindowDimensions, type ScrollView } from 'react-native';
 import { ChoicesCard } from '../../components/broadcast/ChoicesCard';
 import { IntroCard } from '../../components/broadcast/IntroCard';
 import { LinkCard } from '../../components/broadcast/LinkCard';
@@ -33,6 +33,9 @@ function Broadcast({ game }: { game: Game }): ReactElement {
     );
     const [linkProblem, setLinkProblem] = useState<YouTubeProblem>();
     const body = useRef<ScrollView>(null);
+    const { width, height } = useWindowDimensions();
+    // Two columns would leave most of a portrait tablet empty, and the introduction is too short to fill one.
+    const isSingleColumn = height > width || !record;
 
     // The error appears under the field, where the keyboard or the footer would hide it.
     useEffect(() => {
@@ -76,7 +79,9 @@ function Broadcast({ game }: { game: Game }): ReactElement {
                 title={t('broadcast.title')}
                 subtitle={title}
                 actions={
-                    record && <AppBarAction icon="delete-outline" label={t('broadcast.delete.action')} onPress={confirmDeletion} />
+                    record && (
+                        <AppBarAction icon="trash-can-outline" label={t('broadcast.delete.action')} onPress={confirmDeletion} />
+                    )
                 }
             />
             {isPublishing ? (
@@ -86,8 +91,8 @@ function Broadcast({ game }: { game: Game }): ReactElement {
                 </ScrollBody>
             ) : (
                 <>
-                    <ScrollBody ref={body}>
-                        <Columns left={invitation} right={choices} />
+                    <ScrollBody ref={body} narrow={isSingleColumn}>
+                        <Columns stacked={isSingleColumn} left={invitation} right={choices} />
                     </ScrollBody>
                     <SharingFooter game={game} choices={linkProblem ? undefined : draft} />
                 </>

@@ -3,7 +3,7 @@ import { space } from '@rosinbook/shared/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppBar, AppBarAction, CONTENT_MAX_WIDTH, EmptyView, Screen } from '../../components/common';
+import { AppBar, AppBarAction, CONTENT_MAX_WIDTH, EmptyView, NARROW_MAX_WIDTH, Screen } from '../../components/common';
 import { PlayLog } from '../../components/corrections';
 import { useRecord } from '../../components/corrections/useRecord';
 import { LineScoreTable } from '../../components/scoreboard';
@@ -61,6 +61,6 @@ function GameLog({ game }: { game: Game }): ReactElement {
 
 const styles = StyleSheet.create({
     column: { width: '100%', maxWidth: CONTENT_MAX_WIDTH, alignSelf: 'center', paddingHorizontal: space.md },
-    score: { paddingBottom: space.md },
+    score: { maxWidth: NARROW_MAX_WIDTH, paddingBottom: space.md },
     log: { flex: 1, paddingTop: space.md },
 });

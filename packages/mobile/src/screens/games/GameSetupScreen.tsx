@@ -8,6 +8,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppBar, Button, Columns, Footer, Notice, Screen, ScrollBody, TopTabs } from '../../components/common';
 import { useToday } from '../../components/dates/useToday';
+import { DefensePreview } from '../../components/games/setup/DefensePreview';
 import { FinalScoreFields, GameFields } from '../../components/games/setup/GameFields';
 import { useGameForm } from '../../components/games/setup/gameForm';
 import { LineupField } from '../../components/games/setup/LineupField';
@@ -17,6 +18,7 @@ import { InningsField } from '../../components/rules/InningsField';
 import { RulesRow } from '../../components/rules/RulesRow';
 import { useActiveTeam, useTeamSelector } from '../../hooks/useActiveTeam';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useWideLayout } from '../../hooks/useWideLayout';
 import { newId } from '../../services/ids';
 import { gameSaved } from '../../state/games/gamesSlice';
 import { selectOpponents } from '../../state/games/selectors';
@@ -31,6 +33,7 @@ export function GameSetupScreen(): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const { lineupId, eventId = '' } = useLocalSearchParams<{ lineupId?: string; eventId?: string }>();
+    const isWide = useWideLayout();
     const team = useActiveTeam();
     const roster = useTeamSelector(selectRoster);
     const opponents = useTeamSelector(selectOpponents);
@@ -81,8 +84,13 @@ export function GameSetupScreen(): ReactElement {
                     onChange={setMode}
                 />
             </AppBar>
-            <ScrollBody>
-                <Columns left={fields} right={scoreOnly ? <Notice message={t('games.setup.scoreOnlyHint')} /> : lineupAndRules} />
+            <ScrollBody narrow={scoreOnly}>
+                <Columns
+                    stacked={scoreOnly}
+                    left={fields}
+                    right={scoreOnly ? <Notice message={t('games.setup.scoreOnlyHint')} /> : lineupAndRules}
+                />
+                {isWide && !scoreOnly && <DefensePreview lineup={choice.chosen} />}
             </ScrollBody>
             <Footer>
                 <Button

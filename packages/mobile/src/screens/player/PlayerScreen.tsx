@@ -87,9 +87,9 @@ function PlayerDetail({ player, uniform, firstSeason }: Props): ReactElement {
             <AppBar back actions={actions}>
                 <PlayerHero player={player} uniform={uniform} />
             </AppBar>
-            <ScrollBody>
+            <ScrollBody narrow={log.length === 0}>
                 <RestNotice player={player} />
-                <Columns left={figures} right={log.length > 0 ? history : noGames} />
+                <Columns stacked={log.length === 0} left={figures} right={log.length > 0 ? history : noGames} />
             </ScrollBody>
         </Screen>
     );

@@ -15,7 +15,7 @@ export function VideoTab({ game, onOpenLive }: { game: GameView; onOpenLive: () 
     const { t } = useTranslation();
     const { youtubeId } = game;
     return (
-        <Columns firstShare={1.6}>
+        <VideoColumns firstShare={1.6}>
             {youtubeId ? (
                 <Stack>
                     <Player
@@ -41,8 +41,11 @@ export function VideoTab({ game, onOpenLive }: { game: GameView; onOpenLive: () 
                 </Card>
             )}
             <LatestPlays game={game} />
-        </Columns>
+        </VideoColumns>
     );
 }
+
+// On a portrait tablet the video takes the full width, above the plays.
+const VideoColumns = styled(Columns)({ '@media (orientation: portrait)': { gridTemplateColumns: '1fr' } });
 
 const Player = styled.iframe({ width: '100%', minHeight: PLAYER_MIN, aspectRatio: '16 / 9', border: 0, background: brand.black });
