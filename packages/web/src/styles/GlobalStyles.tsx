@@ -23,6 +23,7 @@ const styles = css({
         textSizeAdjust: '100%',
         WebkitTapHighlightColor: 'transparent',
     },
+    'body:lang(ja)': { lineBreak: 'strict' },
     'body:lang(ko)': { wordBreak: 'keep-all' },
     '#root': { display: 'flex', flexDirection: 'column', minHeight: '100dvh' },
     'h1, h2, h3, th, strong': { fontSize: 'inherit', fontWeight: 600 },

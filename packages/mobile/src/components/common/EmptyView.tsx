@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.xl },
     picture: { borderRadius: PICTURE_SIZE / 2, overflow: 'hidden' },
     title: { marginTop: space.lg },
-    message: { maxWidth: 340, marginBottom: space.md },
+    message: { maxWidth: 320, marginBottom: space.md },
 });

@@ -5,9 +5,10 @@ import { memo, type ReactElement } from 'react';
 import { Image as PlainImage, StyleSheet, Text, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { fonts } from '../../styles/fonts';
+import { Glyph } from './Icon';
 
 interface Props {
-    /** The jersey number, or initials. */
+    /** The jersey number, or initials. An empty label shows a silhouette. */
     label: string | number;
     /** A name in the photo store. */
     photo?: string;
@@ -44,13 +45,17 @@ export const PlayerToken = memo(function PlayerToken({
                 { width: size, height: size, borderRadius: size / 2, borderWidth, backgroundColor: fill },
             ]}
         >
-            <Text
-                allowFontScaling={false}
-                selectable={false}
-                style={[styles.label, { color: text, fontSize: size * 0.5, lineHeight: size * 0.64, marginTop: -size * 0.03 }]}
-            >
-                {label}
-            </Text>
+            {label === '' ? (
+                <Glyph name="account" size={size * 0.64} color={text} />
+            ) : (
+                <Text
+                    allowFontScaling={false}
+                    selectable={false}
+                    style={[styles.label, { color: text, fontSize: size * 0.5, lineHeight: size * 0.64, marginTop: -size * 0.03 }]}
+                >
+                    {label}
+                </Text>
+            )}
             {uri ? (
                 <Photo
                     source={{ uri }}

@@ -129,7 +129,13 @@ function Handle(): ReactElement {
 }
 
 const useStyles = makeStyles((palette) => ({
-    sheet: { backgroundColor: palette.background, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+    sheet: {
+        backgroundColor: palette.background,
+        borderTopLeftRadius: radius.lg,
+        borderTopRightRadius: radius.lg,
+        // Separates a dark sheet from the scrim. Unlike a border, it does not change the measured height.
+        boxShadow: `0 0 0 1px ${palette.hairline}`,
+    },
     handle: {
         alignSelf: 'center',
         width: 36,

@@ -17,7 +17,7 @@ export function Figure({ value, label }: { value: string | number; label: string
 }
 
 const styles = StyleSheet.create({
-    figure: { minWidth: 32, alignItems: 'flex-end' },
+    figure: { minWidth: 36, alignItems: 'flex-end' },
     value: { fontSize: 15, fontVariant: ['tabular-nums'] },
     label: { fontSize: 11 },
 });

@@ -72,11 +72,7 @@ export function PositionSheet({ position, defense, actions, onClose }: Props): R
                             onPress={closing(() => onToggleLock(position))}
                         />
                     )}
-                    <Chip
-                        icon="tray-arrow-down"
-                        label={t('lineup.sheet.toBench')}
-                        onPress={closing(() => onMove(holder.id, 'bench'))}
-                    />
+                    <Chip icon="bench-back" label={t('lineup.sheet.toBench')} onPress={closing(() => onMove(holder.id, 'bench'))} />
                     {onToggleAbsent && (
                         <Chip
                             icon="account-off-outline"

@@ -26,7 +26,7 @@ export function PlayerRow({ game, playerId, detail, warning, ...row }: Props): R
             leading={
                 <PlayerToken
                     size={36}
-                    label={playerOf(now, playerId)?.number ?? '–'}
+                    label={playerOf(now, playerId)?.number ?? ''}
                     uniform={isOurs ? uniform : OPPONENT_UNIFORM}
                 />
             }

@@ -7,5 +7,5 @@ import { Notice } from '../common';
 export function RestNotice({ player }: { player: Pick<Player, 'id' | 'teamId'> }): ReactElement | null {
     const { pitching, catching } = useRestMarks(player.teamId);
     const reasons = [pitching[player.id], catching[player.id]].filter(Boolean);
-    return reasons.length > 0 ? <Notice tone="warning" icon="timer-sand" message={reasons.join('\n')} /> : null;
+    return reasons.length > 0 ? <Notice tone="warning" icon="sleep" message={reasons.join('\n')} /> : null;
 }

@@ -43,7 +43,7 @@ function BoardActions({ tactic, onBrowse }: Pick<Props, 'tactic' | 'onBrowse'>):
     return (
         <>
             <IconButton
-                icon="delete-sweep-outline"
+                icon="broom"
                 color="primary"
                 label={t('tactics.clear')}
                 disabled={shownStrokes(tactic).length === 0}
