@@ -4,7 +4,7 @@ import { shortNames } from '@rosinbook/shared/roster';
 import { space } from '@rosinbook/shared/theme';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppBar, Button, Footer, Screen } from '../../components/common';
 import type { Defense } from '../../components/field/defense';
@@ -19,6 +19,9 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { useRestMarks } from '../../state/pitching/useRestMarks';
 import { selectAllPlayers } from '../../state/players/selectors';
 import { GameRoute } from '../games/GameRoute';
+
+/** The width of a portrait tablet. A wider editor would only add empty space beside the field. */
+const EDITOR_MAX_WIDTH = 840;
 
 /** Any number of moves are recorded as one change, so the batting order never sees the steps between. */
 function GameDefense({ game }: { game: Game }): ReactElement {
@@ -49,8 +52,10 @@ function GameDefense({ game }: { game: Game }): ReactElement {
     return (
         <Screen>
             <AppBar back title={t('people.defense.title')} subtitle={teamName} />
-            <DefenseEditor defense={defense} onMove={move} onFormationChange={setFormation} />
-            <BatteryWarnings slots={{ C: slots.C, P: reliever }} marks={marks} names={defense.names} style={styles.notice} />
+            <View style={styles.editor}>
+                <DefenseEditor defense={defense} onMove={move} onFormationChange={setFormation} />
+                <BatteryWarnings slots={{ C: slots.C, P: reliever }} marks={marks} names={defense.names} style={styles.notice} />
+            </View>
             <Footer>
                 <Button label={t('common.save')} onPress={save} />
             </Footer>
@@ -62,4 +67,7 @@ export function DefenseScreen(): ReactElement {
     return <GameRoute>{(game) => <GameDefense game={game} />}</GameRoute>;
 }
 
-const styles = StyleSheet.create({ notice: { marginHorizontal: space.md, marginBottom: space.sm } });
+const styles = StyleSheet.create({
+    editor: { flex: 1, width: '100%', maxWidth: EDITOR_MAX_WIDTH, alignSelf: 'center' },
+    notice: { marginHorizontal: space.md, marginBottom: space.sm },
+});
