@@ -6,6 +6,9 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
+/** A chip's style in a `ChipRow` of five equal columns. */
+export const FIVE_COLUMN_CHIP_STYLE: ViewStyle = { width: '17.5%', paddingHorizontal: 0 };
+
 interface ChipProps {
     label: string;
     onPress: () => void;

@@ -9,6 +9,7 @@ import { AppText, Icon, Touchable } from '../common';
 const THREE_LINES = 54;
 const FOUR_LINES = 78;
 const LARGE_FROM = 112;
+const INSET_TRACK_MIN_HEIGHT = 96;
 
 interface Props {
     testID: string;
@@ -38,6 +39,8 @@ export const PersonCard = memo(function PersonCard(props: Props): ReactElement {
     const showsNote = note !== undefined && (roomy || tone !== undefined);
     const large = height >= LARGE_FROM * scale;
     const lineStyle = large ? styles.largeLine : styles.line;
+    // Without free space under the text, the bar runs along the card's bottom edge.
+    const hasInsetTrack = share !== undefined && !large && height >= INSET_TRACK_MIN_HEIGHT * scale;
     const warns = tone === 'warning' || tone === 'out';
 
     return (
@@ -45,7 +48,12 @@ export const PersonCard = memo(function PersonCard(props: Props): ReactElement {
             testID={testID}
             accessibilityHint={hint}
             onPress={() => onPress()}
-            style={[styles.card, large && styles.large, share !== undefined && styles.overTrack]}
+            style={[
+                styles.card,
+                large && styles.large,
+                share !== undefined && styles.overTrack,
+                hasInsetTrack && styles.overInsetTrack,
+            ]}
         >
             {(roomy || !showsNote) && (
                 <View style={styles.heading}>
@@ -67,7 +75,7 @@ export const PersonCard = memo(function PersonCard(props: Props): ReactElement {
                 </AppText>
             )}
             {share !== undefined && (
-                <View style={styles.track}>
+                <View style={[styles.track, hasInsetTrack && styles.insetTrack]}>
                     <View style={{ flex: clamp(share, 0, 1), backgroundColor: tone === 'out' ? palette.out : palette.amber }} />
                 </View>
             )}
@@ -88,6 +96,7 @@ const useStyles = makeStyles((palette) => ({
     },
     large: { paddingHorizontal: space.lg, gap: 2 },
     overTrack: { paddingBottom: 2 },
+    overInsetTrack: { paddingBottom: space.md },
     heading: { flexDirection: 'row', alignItems: 'center' },
     role: { flex: 1, fontSize: 11, lineHeight: 14, letterSpacing: 0.5 },
     tightName: { fontSize: 16, lineHeight: 18 },
@@ -104,4 +113,5 @@ const useStyles = makeStyles((palette) => ({
         flexDirection: 'row',
         backgroundColor: palette.hairline,
     },
+    insetTrack: { left: space.sm, right: space.sm, bottom: space.sm, height: 5, borderRadius: radius.pill, overflow: 'hidden' },
 }));

@@ -3,7 +3,7 @@ import { space } from '@rosinbook/shared/theme';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow, SectionLabel } from '../common';
+import { Chip, ChipRow, FIVE_COLUMN_CHIP_STYLE, SectionLabel } from '../common';
 
 interface Props {
     panel: PlayPanel;
@@ -50,7 +50,13 @@ export function PlayChoices({ panel: { variants, runners, fielders }, nameOf, on
                     <Section key={index} title={title}>
                         <ChipRow label={title}>
                             {row.map(({ id, selected, event }) => (
-                                <Chip key={id} label={id} selected={selected} onPress={() => onChoose(event)} />
+                                <Chip
+                                    key={id}
+                                    label={id}
+                                    selected={selected}
+                                    onPress={() => onChoose(event)}
+                                    style={FIVE_COLUMN_CHIP_STYLE}
+                                />
                             ))}
                         </ChipRow>
                     </Section>

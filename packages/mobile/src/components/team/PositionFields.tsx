@@ -2,8 +2,7 @@ import { FIELD_POSITIONS, POSITIONS, type Position } from '@rosinbook/shared/ros
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card, Chip, ChipRow, Labelled } from '../common';
+import { Card, Chip, ChipRow, FIVE_COLUMN_CHIP_STYLE, Labelled } from '../common';
 import type { PlayerFieldsProps } from './playerForm';
 
 const toggled = (list: readonly Position[], position: Position): Position[] =>
@@ -33,7 +32,7 @@ function PositionChips({ label, hint, positions, selected, unavailable, exclusiv
                         selected={selected.includes(position)}
                         disabled={unavailable.includes(position) && !selected.includes(position)}
                         onPress={() => onPress(position)}
-                        style={styles.chip}
+                        style={FIVE_COLUMN_CHIP_STYLE}
                     />
                 ))}
             </ChipRow>
@@ -79,5 +78,3 @@ export function PositionFields({ control }: PlayerFieldsProps): ReactElement {
         </Card>
     );
 }
-
-const styles = StyleSheet.create({ chip: { width: '17.5%', paddingHorizontal: 0 } });

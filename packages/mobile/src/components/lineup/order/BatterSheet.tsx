@@ -1,10 +1,9 @@
 import { isSpotLocked, moveBatter, stepBatter, toggleAbsent, toggleSpotLock, type Batter } from '@rosinbook/shared/lineup';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { LineupChange } from '../../../state/lineups/thunks';
 import { useOpenLineup } from '../../../state/lineups/useOpenLineup';
-import { Card, Chip, ChipRow, ListRow, SectionLabel, Sheet } from '../../common';
+import { Card, Chip, ChipRow, FIVE_COLUMN_CHIP_STYLE, ListRow, SectionLabel, Sheet } from '../../common';
 
 const STEPS = [
     { direction: -1, icon: 'arrow-up', label: 'lineup.order.moveUp' },
@@ -34,7 +33,7 @@ export function BatterSheet({ batter: { player, spot }, onClose }: { batter: Bat
                         selected={index === spot}
                         disabled={index !== spot && (locked || isSpotLocked(lineup, holder))}
                         onPress={closing((current) => moveBatter(current, player.id, index))}
-                        style={styles.spotChip}
+                        style={FIVE_COLUMN_CHIP_STYLE}
                     />
                 ))}
             </ChipRow>
@@ -62,6 +61,3 @@ export function BatterSheet({ batter: { player, spot }, onClose }: { batter: Bat
         </Sheet>
     );
 }
-
-// Five chips per row.
-const styles = StyleSheet.create({ spotChip: { width: '17.5%' } });
