@@ -32,8 +32,11 @@ export function Appearance({
 
     useLayoutEffect(() => {
         if (i18n.language !== spoken) void i18n.changeLanguage(spoken);
+        if (Platform.OS !== 'web') return;
         // A browser picks Japanese or Chinese glyph shapes by this.
-        if (Platform.OS === 'web') document.documentElement.lang = spoken;
+        document.documentElement.lang = spoken;
+        // By default a browser breaks a Korean word between any two syllables.
+        document.documentElement.style.wordBreak = spoken === 'ko' ? 'keep-all' : 'normal';
     }, [i18n, spoken]);
 
     return (
