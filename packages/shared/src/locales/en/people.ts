@@ -8,7 +8,7 @@ export const people = {
     },
     pitchCounts: {
         title: 'Correct a pitch count',
-        correct: 'Correct',
+        correct: 'Fix count',
         correctFor: 'Correct the count for {{name}}',
     },
     spot: {

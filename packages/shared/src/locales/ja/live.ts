@@ -11,7 +11,7 @@ export const live: Translation<typeof english> = {
         variants: 'プレーの種類',
         errorBy: '失策した野手',
         secondErrorBy: '2つ目の失策',
-        title: '直前のプレー',
+        title: '前プレー',
         playBall: 'プレーボール！',
         keysHint: '打者の結果をタップします。1球ごとの記録は任意です。',
         runnerHint: '盗塁はフィールドの走者をタップします。',
