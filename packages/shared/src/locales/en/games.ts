@@ -41,7 +41,8 @@ export const games = {
             us: 'Our runs',
             them: 'Their runs',
         },
-        scoreOnlyHint: 'For a game where nobody kept the book. It counts in the team’s record, and adds no player stats or pitch counts.',
+        scoreOnlyHint:
+            'For a game where nobody kept the book. It counts in the team’s record, and adds no player stats or pitch counts.',
         saveResult: 'Save result',
         auto: 'Auto',
         moreLineups: 'More…',
